@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Paper's plugin keeps its unused components out of the release bundle.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,0 +1,61 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+/** Packages that ship only ES modules or untranspiled source. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  'flatbush',
+  'flatqueue',
+  'cheap-ruler',
+  'kdbush',
+  'supercluster',
+  'rbush',
+  'quickselect',
+  'd3-',
+  'internmap',
+];
+
+const commonOptions = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    ...iosPreset.transformIgnorePatterns.slice(1),
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+/** Screens (`*.test.tsx`) and native adapters run once per phone platform. */
+function createPhoneProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.ts'],
+  };
+}
+
+/** Rules, stores and scripts (`*.test.ts`) import no React Native and run on plain Node. */
+const nodeProject = {
+  ...commonOptions,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/native/'],
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+  },
+  setupFiles: ['<rootDir>/test/seedPropertyTests.ts'],
+};
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  testTimeout: 60_000,
+};
