@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from './tokens';
+
+/** True on tablets and on most phones in landscape. */
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= sizes.wideLayoutWidth;
+}

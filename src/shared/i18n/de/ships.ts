@@ -1,0 +1,3 @@
+import type { ships as english } from '../en/ships';
+
+export const ships: typeof english = {};

@@ -1,0 +1,36 @@
+export const menu = {
+  groups: { onBoard: 'On board', guide: 'Lake guide', app: 'App' },
+  entries: {
+    MyPoints: { title: 'My Points', description: 'Your spots and notes' },
+    AnchorGuard: { title: 'Anchor Guard', description: 'Wakes you when the anchor drags' },
+    Emergency: { title: 'Emergency', description: 'Numbers, and your position to read out' },
+    Info: { title: 'Info', description: 'Rules, signals and safety' },
+    Contacts: { title: 'Contacts', description: 'Police, rescue, harbours and authorities' },
+    Settings: { title: 'Settings', description: 'Units, sport, offline chart and language' },
+    Privacy: { title: 'Privacy', description: 'What stays on this device' },
+    About: { title: 'About', description: 'Version, sources and licences' },
+  },
+  settings: {
+    onTheWater: 'On the water',
+    speedUnit: 'Main speed unit',
+    speedWarning: 'Speed warning',
+    speedWarningDescription: 'Banner and vibration above the limit, while the app is open',
+    display: 'Display',
+    language: 'Language',
+    theme: 'Appearance',
+    themes: { system: 'Automatic', day: 'Day', night: 'Night' },
+    errors: {
+      unreadable: 'Your saved settings could not be read, so the defaults are in use.',
+      writeFailed: 'The change applies now, but could not be saved. Free up some storage.',
+    },
+  },
+  sport: {
+    title: 'Sport profile',
+    description: 'Shows the bans for your sport and warns you when you enter one.',
+    offerTitle: 'Turn off the speed warning?',
+    offerMessage:
+      'The speed limits bind motor vessels only. Turn the warning on again before you take a motorboat.',
+    turnOff: 'Turn off',
+    keepOn: 'Keep it on',
+  },
+};

@@ -1,0 +1,1 @@
+export type AnchorServices = Record<never, never>;

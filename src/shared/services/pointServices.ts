@@ -1,0 +1,1 @@
+export type PointServices = Record<never, never>;

@@ -1,0 +1,9 @@
+import type { Clock } from './deviceServices';
+
+export const systemClock: Clock = {
+  getTimeMs: () => Date.now(),
+  startTimer(delayMs, callback) {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};
