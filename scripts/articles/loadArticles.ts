@@ -1,0 +1,5 @@
+import type { InfoArticle } from '../../src/features/content/core';
+
+export function loadArticles(): InfoArticle[] {
+  return [];
+}

@@ -1,0 +1,5 @@
+import type { Contact } from '../../src/features/content/core';
+
+export function loadContacts(): Contact[] {
+  return [];
+}

@@ -1,0 +1,6 @@
+import type { Timetable } from '../../src/features/content/core';
+import { loadStations } from './loadStations';
+
+export function loadTimetable(): Timetable {
+  return { shipStations: loadStations(), departures: [] };
+}

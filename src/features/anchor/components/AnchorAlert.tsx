@@ -1,0 +1,3 @@
+export function AnchorAlert() {
+  return null;
+}

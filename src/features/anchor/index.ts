@@ -1,0 +1,3 @@
+export * from './hooks/useAnchorStore';
+export { AnchorGuardScreen } from './screens/AnchorGuardScreen';
+export { AnchorAlert } from './components/AnchorAlert';

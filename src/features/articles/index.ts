@@ -1,0 +1,2 @@
+export { ArticleScreen } from './screens/ArticleScreen';
+export { InfoScreen } from './screens/InfoScreen';

@@ -1,0 +1,2 @@
+export { ContactsScreen } from './screens/ContactsScreen';
+export { EmergencyScreen } from './screens/EmergencyScreen';

@@ -1,0 +1,2 @@
+export * from './hooks/useGaugesStore';
+export { LakeConditionsScreen } from './screens/LakeConditionsScreen';

@@ -1,0 +1,3 @@
+export { MapScreen } from './screens/MapScreen';
+export { SearchScreen } from './screens/SearchScreen';
+export { BaseMapProvider } from './components/BaseMapProvider';

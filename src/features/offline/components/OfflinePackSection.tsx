@@ -1,0 +1,3 @@
+export function OfflinePackSection() {
+  return null;
+}

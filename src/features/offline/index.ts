@@ -1,0 +1,3 @@
+export * from './hooks/useOfflineStore';
+export { OfflinePackSection } from './components/OfflinePackSection';
+export { PackOffer } from './components/PackOffer';

@@ -1,0 +1,3 @@
+export * from './hooks/usePointsStore';
+export { MyPointsScreen } from './screens/MyPointsScreen';
+export { PointEditorScreen } from './screens/PointEditorScreen';

@@ -1,0 +1,3 @@
+export function MyPointsScreen() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { PortDetailScreen } from './screens/PortDetailScreen';
+export { PortsScreen } from './screens/PortsScreen';

@@ -1,0 +1,3 @@
+export function PortsScreen() {
+  return null;
+}

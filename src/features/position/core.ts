@@ -1,0 +1,3 @@
+export * from './services/fixValidation';
+export * from './services/motion';
+export * from './store/createPositionStore';

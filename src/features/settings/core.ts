@@ -1,0 +1,2 @@
+export * from './services/settingsSchema';
+export * from './store/createSettingsStore';

@@ -1,0 +1,2 @@
+export { SportPicker } from './components/SportPicker';
+export * from './hooks/useSettings';

@@ -1,0 +1,2 @@
+export { StationDetailScreen } from './screens/StationDetailScreen';
+export { StationsScreen } from './screens/StationsScreen';

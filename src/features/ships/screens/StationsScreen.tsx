@@ -1,0 +1,3 @@
+export function StationsScreen() {
+  return null;
+}

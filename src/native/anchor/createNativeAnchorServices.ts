@@ -1,0 +1,5 @@
+import type { AnchorServices } from '../../shared/services/anchorServices';
+
+export function createNativeAnchorServices(): AnchorServices {
+  return {};
+}

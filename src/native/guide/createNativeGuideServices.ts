@@ -1,0 +1,5 @@
+import type { GuideServices } from '../../shared/services/guideServices';
+
+export function createNativeGuideServices(): GuideServices {
+  return {};
+}

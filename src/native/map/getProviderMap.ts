@@ -1,0 +1,5 @@
+import type { Services } from '../../shared/services/services';
+
+export function getProviderMap(): Services['ProviderMap'] {
+  return null;
+}

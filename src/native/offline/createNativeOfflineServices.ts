@@ -1,0 +1,5 @@
+import type { OfflineServices } from '../../shared/services/offlineServices';
+
+export function createNativeOfflineServices(): OfflineServices {
+  return {};
+}

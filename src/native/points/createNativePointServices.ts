@@ -1,0 +1,5 @@
+import type { PointServices } from '../../shared/services/pointServices';
+
+export function createNativePointServices(): PointServices {
+  return {};
+}
