@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '../src/App';
+import { createStores } from '../src/createStores';
+import { loadShippedContent } from '../src/loadShippedContent';
+import { createDevServices } from './createDevServices';
+import { createSimulator } from './simulator/createSimulator';
+import { SimulatorPanel } from './simulator/SimulatorPanel';
+
+const simulator = createSimulator();
+const services = createDevServices(simulator);
+const stores = createStores(services, loadShippedContent());
+
+// The browser tests and the browser's console steer the boat through this global.
+Object.assign(globalThis, { simulator });
+
+function DevApp() {
+  return (
+    <>
+      <App services={services} stores={stores} />
+      <SimulatorPanel simulator={simulator} />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,3 @@
+export async function startContentServer(port: number): Promise<string> {
+  return `http://127.0.0.1:${port}`;
+}

@@ -1,0 +1,5 @@
+import type { FakeClock } from './fakeClock';
+
+export function createFakeGuideServices(_clock: FakeClock) {
+  return {};
+}

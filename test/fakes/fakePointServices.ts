@@ -1,0 +1,5 @@
+import type { FakeClock } from './fakeClock';
+
+export function createFakePointServices(_clock: FakeClock) {
+  return {};
+}
