@@ -1,0 +1,67 @@
+import * as turf from '@turf/turf';
+import type { Lake, Shoreline } from '../../src/shared/map/shorelineSchema';
+import {
+  bufferFeature,
+  getPolygonRings,
+  subtractArea,
+  toStoredPolygons,
+  uniteAreas,
+  type Area,
+} from './areas';
+import type { ChartFeatures } from './chartFeatures';
+import type { LakeSource } from './sourceFiles';
+
+type Waterway = ChartFeatures['hurdenChannel'];
+
+const ELLIPSE_VERTEX_COUNT = 32;
+
+function createIslandEllipse(island: ChartFeatures['islands'][number]): Area {
+  return turf.ellipse(island.center, island.lengthM / 2, island.widthM / 2, {
+    units: 'meters',
+    steps: ELLIPSE_VERTEX_COUNT,
+    // At angle 0 the first semi-axis points east.
+    angle: island.bearingDeg - 90,
+  });
+}
+
+function createWaterwayArea({ centerline, widthM }: Waterway): Area {
+  return bufferFeature(turf.lineString(centerline), widthM / 2);
+}
+
+/** Returns each hole of `water` as a polygon. */
+export function getIslands(water: Area): Area[] {
+  return getPolygonRings(water).flatMap(([, ...holes]) =>
+    holes.map((hole) => turf.polygon([hole])),
+  );
+}
+
+function addMissingIslands(lake: Area, islands: ChartFeatures['islands']): Area {
+  const chartedIslands = getIslands(lake);
+  const missingIslands = islands
+    .map(createIslandEllipse)
+    .filter((ellipse) => !chartedIslands.some((island) => turf.booleanIntersects(island, ellipse)));
+  return subtractArea(lake, uniteAreas(missingIslands));
+}
+
+function addMissingChannel(lake: Area, channel: Waterway): Area {
+  const midpoint = turf.centroid(turf.lineString(channel.centerline));
+  if (turf.booleanPointInPolygon(midpoint, lake)) return lake;
+  return uniteAreas([lake, createWaterwayArea(channel)]);
+}
+
+function toWaters(lake: Lake, area: Area): Shoreline['waters'] {
+  return toStoredPolygons(area).map((polygon) => ({ lake, ...polygon }));
+}
+
+/** Returns the lakes with their islands and the Hurden channel, and the canal between them. */
+export function buildWaters(
+  lakes: LakeSource['features'],
+  features: ChartFeatures,
+): Shoreline['waters'] {
+  const lakeWaters = lakes.flatMap((lake) => {
+    const area = lake.id === 'zurich' ? addMissingChannel(lake, features.hurdenChannel) : lake;
+    return toWaters(lake.id, addMissingIslands(area, features.islands));
+  });
+  const canal = lakes.reduce(subtractArea, createWaterwayArea(features.linthCanal));
+  return [...lakeWaters, ...toWaters('linth', canal)];
+}
