@@ -1,10 +1,86 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Haptics } from '../../../shared/services/deviceServices';
 import type { Services } from '../../../shared/services/services';
+import { getSwissDate } from '../../../shared/time/swissTime';
+import type { ContentStore } from '../../content/core';
+import type { PositionState, PositionStore } from '../../position/core';
+import type { SettingsStore } from '../../settings/core';
+import { getZoneStatus, type ZoneStatus } from '../services/zoneStatus';
+import { updateZoneTracking, type ZoneTracking } from '../services/zoneTracking';
 
-export interface ZonesState {
+const DATE_REFRESH_INTERVAL_MS = 60_000;
+
+export interface ZonesState extends ZoneStatus {
+  /** The Swiss calendar date that decides which zones apply. */
+  date: string;
+  /** True from `dismissNotice` until the boat has left `noticeZone`. */
+  isNoticeDismissed: boolean;
+  /** Starts to follow the position store. */
   start: () => Promise<void>;
+  dismissNotice: () => void;
 }
 
-export function createZonesStore(_dependencies: { services: Services }): StoreApi<ZonesState> {
-  return createStore<ZonesState>(() => ({ start: async () => {} }));
+interface ZonesDependencies {
+  services: Pick<Services, 'appState' | 'clock' | 'haptics'>;
+  content: ContentStore;
+  position: PositionStore;
+  settings: SettingsStore;
+}
+
+/** Vibrates once for the most urgent banner that `status` adds to `previous`. */
+function playHaptics(haptics: Haptics, previous: ZoneStatus, status: ZoneStatus) {
+  const hasAppeared = (key: keyof ZoneStatus) => !previous[key] && status[key];
+  if (hasAppeared('exclusionZone') || hasAppeared('isSpeedWarningOn')) haptics.playWarning();
+  else if (hasAppeared('sportBanZone') || hasAppeared('noticeZone')) haptics.playTap();
+}
+
+export function createZonesStore({
+  services: { appState, clock, haptics },
+  content,
+  position,
+  settings,
+}: ZonesDependencies): StoreApi<ZonesState> {
+  let tracking: ZoneTracking | null = null;
+  let cancelDateTimer = () => {};
+
+  return createStore<ZonesState>((set, get) => {
+    function publishStatus() {
+      const previous = get();
+      const status = getZoneStatus(tracking, settings.getState().settings);
+      const isNoticeDismissed = previous.isNoticeDismissed && status.noticeZone !== null;
+      set({ ...status, isNoticeDismissed });
+      playHaptics(haptics, previous, status);
+    }
+
+    function handlePosition({ motion, isStale }: PositionState, previous?: PositionState) {
+      if (motion === null || isStale) tracking = null;
+      else if (motion === previous?.motion) return;
+      else tracking = updateZoneTracking(tracking, motion, content.getState(), get().date);
+      publishStatus();
+    }
+
+    function refreshDate() {
+      set({ date: getSwissDate(clock.getTimeMs()) });
+      // Swiss midnight falls on a full minute.
+      const delayMs = DATE_REFRESH_INTERVAL_MS - (clock.getTimeMs() % DATE_REFRESH_INTERVAL_MS);
+      cancelDateTimer();
+      cancelDateTimer = clock.startTimer(delayMs, refreshDate);
+    }
+
+    return {
+      ...getZoneStatus(null, settings.getState().settings),
+      date: getSwissDate(clock.getTimeMs()),
+      isNoticeDismissed: false,
+
+      async start() {
+        refreshDate();
+        appState.subscribe(refreshDate);
+        settings.subscribe(publishStatus);
+        position.subscribe(handlePosition);
+        handlePosition(position.getState());
+      },
+
+      dismissNotice: () => set({ isNoticeDismissed: true }),
+    };
+  });
 }
