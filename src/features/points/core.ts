@@ -1,1 +1,2 @@
+export type { UserPoint } from './services/pointSchema';
 export * from './store/createPointsStore';

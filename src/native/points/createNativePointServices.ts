@@ -1,5 +1,11 @@
+import { randomUUID } from 'expo-crypto';
 import type { PointServices } from '../../shared/services/pointServices';
+import { gpxExchange } from './gpxExchange';
 
 export function createNativePointServices(): PointServices {
-  return {};
+  return {
+    createUuid: randomUUID,
+    gpxExchange,
+    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve)),
+  };
 }

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import type { MapFocus } from '../../../shared/navigation/routes';
+import { useShowOnMap } from '../../../shared/navigation/useAppNavigation';
+import { findDraftErrors, isSameDraft, type PointDraft } from '../services/pointSchema';
+import { useDiscardGuard } from './useDiscardGuard';
+import { usePointsStore } from './usePointsStore';
+
+type Operation = 'save' | 'delete';
+
+/** The state of the editor for the point `pointId`, which need not be stored yet. */
+export function usePointEditor(pointId: string, initialDraft: PointDraft) {
+  const savePoint = usePointsStore((state) => state.savePoint);
+  const deletePoint = usePointsStore((state) => state.deletePoint);
+  const showOnMap = useShowOnMap();
+  const [draft, setDraft] = useState(initialDraft);
+  const [refusedSaveCount, setRefusedSaveCount] = useState(0);
+  const [runningOperation, setRunningOperation] = useState<Operation | null>(null);
+  const [failedOperation, setFailedOperation] = useState<Operation | null>(null);
+  const discardGuard = useDiscardGuard(!isSameDraft(draft, initialDraft));
+  const errors = findDraftErrors(draft);
+
+  async function finishEditing(operation: Operation, write: Promise<void>, focus?: MapFocus) {
+    setRunningOperation(operation);
+    setFailedOperation(null);
+    try {
+      await write;
+    } catch {
+      setRunningOperation(null);
+      setFailedOperation(operation);
+      return;
+    }
+    discardGuard.release();
+    showOnMap(focus);
+  }
+
+  return {
+    draft,
+    /** A blank name is an error only once the user has tried to save. */
+    errors: errors.filter((error) => error !== 'nameBlank' || refusedSaveCount > 0),
+    refusedSaveCount,
+    runningOperation,
+    failedOperation,
+    discardGuard,
+    updateDraft: (changes: Partial<PointDraft>) =>
+      setDraft((current) => ({ ...current, ...changes })),
+    saveDraft() {
+      if (errors.length > 0) setRefusedSaveCount(refusedSaveCount + 1);
+      else void finishEditing('save', savePoint(pointId, draft), { kind: 'point', id: pointId });
+    },
+    deletePoint: () => void finishEditing('delete', deletePoint(pointId)),
+  };
+}

@@ -1,0 +1,10 @@
+/** Small enough that the work on one batch does not hold up a frame for long. */
+const BATCH_SIZE = 100;
+
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  const batches: Item[][] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    batches.push(items.slice(startIndex, startIndex + BATCH_SIZE));
+  }
+  return batches;
+}
