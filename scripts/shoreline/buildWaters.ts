@@ -11,11 +11,12 @@ import {
 import type { ChartFeatures } from './chartFeatures';
 import type { LakeSource } from './sourceFiles';
 
+type Island = ChartFeatures['islands'][number];
 type Waterway = ChartFeatures['hurdenChannel'];
 
 const ELLIPSE_VERTEX_COUNT = 32;
 
-function createIslandEllipse(island: ChartFeatures['islands'][number]): Area {
+function createIslandEllipse(island: Island): Area {
   return turf.ellipse(island.center, island.lengthM / 2, island.widthM / 2, {
     units: 'meters',
     steps: ELLIPSE_VERTEX_COUNT,
@@ -28,19 +29,18 @@ function createWaterwayArea({ centerline, widthM }: Waterway): Area {
   return bufferFeature(turf.lineString(centerline), widthM / 2);
 }
 
-/** Returns each hole of `water` as a polygon. */
-export function getIslands(water: Area): Area[] {
-  return getPolygonRings(water).flatMap(([, ...holes]) =>
-    holes.map((hole) => turf.polygon([hole])),
-  );
+/** Returns the largest hole of `water` that overlaps the ellipse of `island`, if there is one. */
+export function findChartedIsland(water: Area, island: Island): Area | undefined {
+  const ellipse = createIslandEllipse(island);
+  return getPolygonRings(water)
+    .flatMap(([, ...holes]) => holes.map((hole) => turf.polygon([hole])))
+    .filter((hole) => turf.booleanIntersects(hole, ellipse))
+    .sort((first, second) => turf.area(second) - turf.area(first))[0];
 }
 
-function addMissingIslands(lake: Area, islands: ChartFeatures['islands']): Area {
-  const chartedIslands = getIslands(lake);
-  const missingIslands = islands
-    .map(createIslandEllipse)
-    .filter((ellipse) => !chartedIslands.some((island) => turf.booleanIntersects(island, ellipse)));
-  return subtractArea(lake, uniteAreas(missingIslands));
+function addMissingIslands(lake: Area, islands: readonly Island[]): Area {
+  const missingIslands = islands.filter((island) => !findChartedIsland(lake, island));
+  return subtractArea(lake, uniteAreas(missingIslands.map(createIslandEllipse)));
 }
 
 function addMissingChannel(lake: Area, channel: Waterway): Area {

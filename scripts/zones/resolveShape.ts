@@ -1,0 +1,60 @@
+import * as turf from '@turf/turf';
+import type { ShipStation } from '../../src/features/content/core';
+import { toLonLat, type LonLat } from '../../src/shared/geo/coordinates';
+import { bufferFeature, uniteAreas, type Area } from '../shoreline/areas';
+import { findChartedIsland } from '../shoreline/buildWaters';
+import type { ChartFeatures } from '../shoreline/chartFeatures';
+import type { CantonArea } from '../shoreline/sourceFiles';
+import type { WaterAreas } from './createWaterAreas';
+import type { Shape } from './zoneDefinitions';
+
+/** The borders come from the same generalised map as the default shoreline. */
+const CANTON_BORDER_ACCURACY_M = 50;
+const CIRCLE_VERTEX_COUNT = 32;
+
+export interface ShapeContext {
+  water: WaterAreas;
+  shorelineAccuracyM: number;
+  stations: readonly ShipStation[];
+  cantons: readonly CantonArea[];
+  islands: ChartFeatures['islands'];
+}
+
+function createCircle(center: LonLat, radiusM: number): Area {
+  return turf.circle(center, radiusM, { units: 'meters', steps: CIRCLE_VERTEX_COUNT });
+}
+
+function getCantonArea(codes: readonly CantonArea['id'][], context: ShapeContext): Area {
+  return uniteAreas(context.cantons.filter(({ id }) => codes.includes(id)));
+}
+
+function getIslandArea(name: string, { islands, water }: ShapeContext): Area {
+  const island = islands.find((candidate) => candidate.name === name);
+  const area = island && findChartedIsland(water.charted, island);
+  if (!area) throw new Error(`The shoreline has no island named "${name}".`);
+  return area;
+}
+
+/** Returns the area of `shape`. Shapes that follow charted lines are grown by their accuracy. */
+export function resolveShape(shape: Shape, context: ShapeContext): Area {
+  if ('anyOf' in shape) return uniteAreas(shape.anyOf.map((part) => resolveShape(part, context)));
+  if ('polygon' in shape) return turf.polygon([[...shape.polygon, ...shape.polygon.slice(0, 1)]]);
+  if ('circle' in shape) return createCircle(shape.circle.center, shape.circle.radiusM);
+  if ('corridor' in shape) {
+    return bufferFeature(turf.lineString(shape.corridor.line), shape.corridor.halfWidthM);
+  }
+  if ('shoreDistanceM' in shape) return context.water.getShoreBand(shape.shoreDistanceM);
+  if ('cantons' in shape) {
+    return bufferFeature(getCantonArea(shape.cantons, context), CANTON_BORDER_ACCURACY_M);
+  }
+  if ('islands' in shape) {
+    const islands = uniteAreas(shape.islands.names.map((name) => getIslandArea(name, context)));
+    return bufferFeature(islands, shape.islands.distanceM + context.shorelineAccuracyM);
+  }
+  const cantonArea = getCantonArea(shape.stations.cantons, context);
+  const circles = context.stations
+    .map(toLonLat)
+    .filter((position) => turf.booleanPointInPolygon(position, cantonArea))
+    .map((position) => createCircle(position, shape.stations.distanceM));
+  return uniteAreas(circles);
+}
