@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import type { LatLon, LonLat } from '../geo/coordinates';
+import type { Shoreline } from './shorelineSchema';
 
 export interface MapCamera {
   center: LatLon;
@@ -94,7 +95,18 @@ export interface MapViewProps {
   onCameraChange?: (camera: MapCamera) => void;
 }
 
-export interface ProviderMapProps extends MapViewProps {
+/**
+ * What MapView passes to a renderer: defaults applied, `markers` thinned, and `initialCamera`
+ * updated so that a renderer mounted later starts where the last one was.
+ */
+export interface RendererProps extends Required<Omit<MapViewProps, 'ref'>> {
+  ref?: Ref<MapHandle>;
+  shoreline: Shoreline;
+}
+
+export interface ProviderMapProps extends RendererProps {
+  /** Replaces the provider's own map while the device is offline; otherwise null. */
+  tileOverlay: TileOverlay | null;
   /** Called once the provider has drawn its first map. */
   onLoaded: () => void;
 }

@@ -1,0 +1,87 @@
+import { memo, useMemo } from 'react';
+import { G, Path, Rect } from 'react-native-svg';
+import { useTheme } from '../../design/theme';
+import type { Viewport } from '../camera/viewport';
+import { LINE_STYLES } from '../lineStyles';
+import type { MapPolygon, MapPolyline } from '../mapTypes';
+import type { Shoreline } from '../shorelineSchema';
+import { createBasePaths, createPolygonPaths, createPolylinePaths } from './chartPaths';
+
+const WIDENED_CANAL_WIDTH = 1.6;
+/** Below this zoom the zones' edges get thinner, since the zones are only a few points wide. */
+const FULL_LINE_WIDTH_ZOOM = 13;
+const MIN_LINE_SCALE = 0.3;
+
+interface ChartShapesProps {
+  shoreline: Shoreline;
+  polygons: readonly MapPolygon[];
+  polylines: readonly MapPolyline[];
+  viewport: Viewport;
+}
+
+/** Water, zones, land and shoreline, in that order: the land covers what zones overhang. */
+export const ChartShapes = memo(function ChartShapes({
+  shoreline,
+  polygons,
+  polylines,
+  viewport,
+}: ChartShapesProps) {
+  const { chartColors } = useTheme();
+  const basePaths = useMemo(() => createBasePaths(shoreline, viewport), [shoreline, viewport]);
+  const lineScale = Math.max(
+    MIN_LINE_SCALE,
+    Math.min(1, 2 ** ((viewport.zoom - FULL_LINE_WIDTH_ZOOM) / 2)),
+  );
+
+  return (
+    <G fill="none" strokeLinejoin="round">
+      <Rect width={viewport.width} height={viewport.height} fill={chartColors.water} />
+      {createPolygonPaths(polygons, viewport).map(({ polygon, path }) => (
+        <Path key={polygon.id} d={path} fill={polygon.fillColor} fillRule="evenodd" />
+      ))}
+      {createPolylinePaths(polylines, viewport).map(({ polyline, path }) => (
+        <Path
+          key={polyline.id}
+          d={path}
+          fill="none"
+          stroke={polyline.color}
+          strokeWidth={polyline.width * lineScale}
+          strokeDasharray={polyline.isDashed ? LINE_STYLES.dashedEdge.dashPattern : undefined}
+        />
+      ))}
+      <Path
+        d={basePaths.ferryLanes}
+        fill="none"
+        stroke={chartColors.ferryLane}
+        strokeWidth={LINE_STYLES.ferryLane.width}
+        strokeDasharray={LINE_STYLES.ferryLane.dashPattern}
+      />
+      <Path d={basePaths.land} fill={chartColors.land} fillRule="evenodd" />
+      <Path
+        d={basePaths.cantonBorders}
+        fill="none"
+        stroke={chartColors.cantonBorder}
+        strokeWidth={LINE_STYLES.cantonBorder.width}
+        strokeDasharray={LINE_STYLES.cantonBorder.dashPattern}
+      />
+      <Path
+        d={basePaths.water}
+        fill="none"
+        stroke={chartColors.shoreline}
+        strokeWidth={LINE_STYLES.shoreline.width}
+      />
+      <Path
+        d={basePaths.widenedCanal}
+        fill="none"
+        stroke={chartColors.shoreline}
+        strokeWidth={WIDENED_CANAL_WIDTH + 2 * LINE_STYLES.shoreline.width}
+      />
+      <Path
+        d={basePaths.widenedCanal}
+        fill={chartColors.water}
+        stroke={chartColors.water}
+        strokeWidth={WIDENED_CANAL_WIDTH}
+      />
+    </G>
+  );
+});

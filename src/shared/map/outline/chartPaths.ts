@@ -1,0 +1,44 @@
+import type { Viewport } from '../camera/viewport';
+import type { MapPolygon, MapPolyline } from '../mapTypes';
+import type { Shoreline } from '../shorelineSchema';
+import { createLinePath, createRingPath } from './svgPath';
+
+/** Below this zoom the canal is narrower than the strokes of its two banks. */
+const CANAL_TRUE_WIDTH_ZOOM = 13.5;
+
+export function createWaterPath(waters: Shoreline['waters'], viewport: Viewport): string {
+  return createRingPath(
+    waters.flatMap(({ polygon, holes }) => [polygon, ...holes]),
+    viewport,
+  );
+}
+
+export function createBasePaths(shoreline: Shoreline, viewport: Viewport) {
+  const water = createWaterPath(shoreline.waters, viewport);
+  const canals = shoreline.waters.filter(({ lake }) => lake === 'linth');
+  return {
+    water,
+    /** The whole viewport with the waters cut out by the even-odd rule. */
+    land: `M0 0H${viewport.width}V${viewport.height}H0Z${water}`,
+    widenedCanal: viewport.zoom < CANAL_TRUE_WIDTH_ZOOM ? createWaterPath(canals, viewport) : '',
+    cantonBorders: createLinePath(shoreline.cantonBorders, viewport),
+    ferryLanes: createLinePath(shoreline.ferryLanes, viewport),
+  };
+}
+
+/** Returns the polygons that reach into `viewport`, each with its SVG path data. */
+export function createPolygonPaths(polygons: readonly MapPolygon[], viewport: Viewport) {
+  return polygons
+    .map((polygon) => ({
+      polygon,
+      path: createRingPath([polygon.ring, ...polygon.holes], viewport),
+    }))
+    .filter(({ path }) => path !== '');
+}
+
+/** Returns the polylines that reach into `viewport`, each with its SVG path data. */
+export function createPolylinePaths(polylines: readonly MapPolyline[], viewport: Viewport) {
+  return polylines
+    .map((polyline) => ({ polyline, path: createLinePath(polyline.lines, viewport) }))
+    .filter(({ path }) => path !== '');
+}
