@@ -33,6 +33,8 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+    // Added to the preset's transforms, which skip the `.mjs` files of d3-geo.
+    transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
@@ -50,7 +52,7 @@ const nodeProject = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/native/'],
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
   setupFiles: ['<rootDir>/test/seedPropertyTests.ts'],
 };
