@@ -1,1 +1,55 @@
-export const ships = {};
+export const ships = {
+  title: 'Ship Stations',
+  search: 'Search stations',
+  noMatch: {
+    title: 'No station found',
+    message: 'Check the spelling, or try the name of the village.',
+  },
+  removedStation: 'This station is no longer in the timetable',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  chooseDate: '{{date}}. Choose a date',
+  showDay: 'Departures: {{date}}',
+  showEarlier: 'Show earlier departures',
+  hideEarlier: 'Hide earlier departures',
+  fullTimetable: 'Full timetable',
+  nextDeparture: 'Next departure',
+  line: 'Line {{line}}',
+  towards: 'to {{direction}}',
+  via: 'via {{stations}}',
+  direct: 'direct, arrives {{time}}',
+  roundTrip: 'back here {{time}}',
+  departureLabel: '{{time}} to {{direction}}, line {{line}}',
+  countdown: {
+    now: 'now',
+    minutes: 'in {{minutes}} min',
+    hours: 'in {{hours}} h',
+    hoursAndMinutes: 'in {{hours}} h {{minutes}} min',
+  },
+  provisional: {
+    title: 'Provisional times.',
+    checkWith: 'Check with {{operator}} before you travel.',
+    checkWithOperator: 'Check with the operator before you travel.',
+  },
+  empty: {
+    notCovered: {
+      short: 'Timetable not in the app',
+      title: 'The timetable for this day is not in the app',
+      message: 'Ships may well be running. The operator has the times.',
+    },
+    noService: {
+      short: 'No departures today',
+      title: 'No departures on this day',
+      message: 'Try another day, or a station nearby.',
+    },
+    allDeparted: {
+      short: 'No more departures today',
+      title: 'No more departures today',
+      message: 'The last ship of the day has left.',
+    },
+  },
+  openOperator: '{{operator}} website',
+  footer: 'Swiss time, without delays or cancellations.\nSource: opentransportdata.swiss',
+};

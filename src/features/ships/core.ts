@@ -1,0 +1,2 @@
+export * from './services/serviceCalendar';
+export * from './services/stationSchedule';
