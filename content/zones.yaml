@@ -500,7 +500,7 @@
   within: [{ circle: { center: [47.21563, 8.93829], radiusM: 300 } }]
   except:
     # The approach to the Linth Canal: its last reach, extended to the west.
-    - corridor: { line: [[47.2198, 8.927], [47.21635, 8.95565]], halfWidthM: 100 }
+    - corridor: { line: [[47.21998, 8.92713], [47.21632, 8.95573]], halfWidthM: 100 }
   isApproximate: true
   name: Naturschutzgebiet Bätzimatt
   nameEn: Bätzimatt nature reserve

@@ -29,6 +29,9 @@ const LAKE_IDS = { zurich: 9050, walen: 9267 };
 const CANTON_IDS = { ZH: 1, SZ: 5, SG: 17, GL: 8 };
 const LAKE_METADATA = { accuracyM: 50, credit: 'BFS GEOSTAT' };
 
+/** GeoNames codes a few quarters as towns: "Volketswil / Volketswil (Dorf)", "Dorf". */
+const QUARTER_NAME_PATTERN = /\/|^Dorf$/;
+
 const { minLon, minLat, maxLon, maxLat } = COVERAGE_BOX;
 const COVERAGE_BBOX: BBox = [minLon, minLat, maxLon, maxLat];
 
@@ -99,8 +102,7 @@ function extractCantonBorders(cantons: readonly Area[]): string {
 function extractTowns(): string {
   const rows = cities
     .filter(({ loc }) => isInsideCoverage(toLatLon(loc.coordinates)))
-    // A name with a slash is a quarter too, whatever its feature code.
-    .filter(({ featureCode, name }) => featureCode !== 'PPLX' && !name.includes('/'))
+    .filter(({ featureCode, name }) => featureCode !== 'PPLX' && !QUARTER_NAME_PATTERN.test(name))
     .sort((first, second) => second.population - first.population)
     .map(({ name, population, loc }) => {
       const { lat, lon } = toLatLon(loc.coordinates);
