@@ -1,5 +1,33 @@
-import type { Contact } from '../../src/features/content/core';
+import { z } from 'zod';
+import { contactSchema, type Contact } from '../../src/features/content/core';
+import { readTable } from '../shared/readTable';
+
+const contactRowSchema = z.object({
+  id: z.string(),
+  group: contactSchema.shape.group,
+  label: z.string(),
+  label_en: z.string().optional(),
+  note: z.string().optional(),
+  note_en: z.string().optional(),
+  phone: z.string().optional(),
+  url: z.string().optional(),
+  address: z.string().optional(),
+  /** Required of every row, but not shipped. */
+  source: z.string(),
+  source_year: z.coerce.number().optional(),
+});
 
 export function loadContacts(): Contact[] {
-  return [];
+  return readTable('content/contacts.tsv', contactRowSchema).map((row) => ({
+    id: row.id,
+    group: row.group,
+    label: row.label,
+    phone: row.phone?.replaceAll(' ', '') ?? null,
+    url: row.url ?? null,
+    labelEn: row.label_en,
+    note: row.note,
+    noteEn: row.note_en,
+    address: row.address,
+    sourceYear: row.source_year,
+  }));
 }

@@ -1,2 +1,6 @@
+export { ContactActionList } from './components/ContactActionList';
+export { EmergencyNumbers } from './components/EmergencyNumbers';
+export { LinkFailureDialog } from './components/LinkFailureDialog';
+export { useLinkOpener } from './hooks/useLinkOpener';
 export { ContactsScreen } from './screens/ContactsScreen';
 export { EmergencyScreen } from './screens/EmergencyScreen';

@@ -1,2 +1,3 @@
+export { PortDetail } from './components/PortDetail';
 export { PortDetailScreen } from './screens/PortDetailScreen';
 export { PortsScreen } from './screens/PortsScreen';

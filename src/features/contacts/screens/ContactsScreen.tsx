@@ -1,3 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { Screen } from '../../../shared/components/Screen';
+import { contentStyles } from '../../../shared/components/ScrollContent';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useContentStore } from '../../content';
+import { CONTACT_GROUPS, type Contact } from '../../content/core';
+import { ContactDialog } from '../components/ContactDialog';
+import { ContactRow } from '../components/ContactRow';
+import { LinkFailureDialog } from '../components/LinkFailureDialog';
+import { useLinkOpener } from '../hooks/useLinkOpener';
+
 export function ContactsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const contacts = useContentStore((state) => state.bundle.contacts);
+  const [selectedContact, setSelectedContact] = useState<Contact | null>(null);
+  const { dialNumber, openWebPage, failure, clearFailure } = useLinkOpener();
+
+  const groups = CONTACT_GROUPS.map((group) => ({
+    key: group,
+    members: contacts.filter((contact) => contact.group === group),
+  })).filter(({ members }) => members.length > 0);
+
+  return (
+    <Screen title={t('contacts.title')}>
+      <FlatList
+        data={groups}
+        initialNumToRender={1}
+        contentContainerStyle={contentStyles.container}
+        ListHeaderComponent={
+          <Button
+            label={t('contacts.openEmergency')}
+            icon="lifebuoy"
+            variant="tinted"
+            tone="danger"
+            onPress={() => navigation.navigate('Emergency')}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="phone-off-outline"
+            title={t('contacts.empty.title')}
+            message={t('contacts.empty.message')}
+          />
+        }
+        renderItem={({ item: { key, members } }) => (
+          <ListGroup title={t(`contacts.groups.${key}`)}>
+            {members.map((contact) => (
+              <ContactRow
+                key={contact.id}
+                contact={contact}
+                onPress={() => setSelectedContact(contact)}
+              />
+            ))}
+          </ListGroup>
+        )}
+      />
+      {selectedContact && (
+        <ContactDialog
+          contact={selectedContact}
+          onDial={(phoneNumber) => {
+            setSelectedContact(null);
+            void dialNumber(phoneNumber);
+          }}
+          onOpenWebPage={(url) => {
+            setSelectedContact(null);
+            void openWebPage(url);
+          }}
+          onDismiss={() => setSelectedContact(null)}
+        />
+      )}
+      <LinkFailureDialog failure={failure} onDismiss={clearFailure} />
+    </Screen>
+  );
 }

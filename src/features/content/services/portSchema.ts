@@ -22,11 +22,22 @@ export const portSchema = z.object({
   lon: longitudeSchema,
   /** Confirmed facilities. One that is not listed is unconfirmed, not absent. */
   infrastructure: z.array(z.enum(FACILITIES)),
+  /** Null is an unknown count. */
   moorings: z.int().nonnegative().nullable(),
   guestBerths: z.int().nonnegative().nullable(),
   contactIds: z.array(z.string()),
 
   municipality: z.string().optional(),
+  operator: z.string().optional(),
+  /** Confirms guest berths even when `guestBerths` is null, and says who may use them. */
+  guestAccess: z.enum(['public', 'restaurant']).optional(),
+  guestRules: z.string().optional(),
+  guestRulesEn: z.string().optional(),
+  notes: z.string().optional(),
+  notesEn: z.string().optional(),
+  isApproximate: z.boolean().optional(),
+  sourceYear: z.int().optional(),
 });
 
 export type Port = z.infer<typeof portSchema>;
+export type Facility = (typeof FACILITIES)[number];

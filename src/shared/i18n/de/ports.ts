@@ -1,3 +1,52 @@
 import type { ports as english } from '../en/ports';
 
-export const ports: typeof english = {};
+export const ports: typeof english = {
+  detailTitle: 'Hafen',
+  search: 'Nach Name oder Ort suchen',
+  lake: 'See',
+  allLakes: 'Alle',
+  requirements: {
+    guestBerths: 'Gästeplätze',
+    fuel: 'Tankstelle',
+    slipRamp: 'Rampe',
+    crane: 'Kran',
+    toilets: 'WC',
+    shower: 'Dusche',
+    electricity: 'Strom',
+    water: 'Wasser',
+    pumpOut: 'Absaugung',
+    restaurant: 'Restaurant',
+  },
+  sections: {
+    all_one: '{{count}} Hafen',
+    all_other: '{{count}} Häfen',
+    confirmed: 'Bestätigt · {{count}}',
+    unknown: 'Nicht bekannt · {{count}}',
+  },
+  unknownHint: 'Vielleicht gibt es das auch in diesen Häfen. Frag vorher nach.',
+  noneConfirmedHint: 'Für keinen Hafen bestätigt, in diesen aber möglich. Frag vorher nach.',
+  empty: {
+    title: 'Kein Hafen gefunden',
+    message: 'Versuch einen anderen Namen oder such ohne Filter.',
+    action: 'Alle Häfen zeigen',
+  },
+  removed: {
+    title: 'Dieser Hafen ist nicht mehr verzeichnet',
+    message: 'Eine Aktualisierung hat ihn entfernt. Unter «Häfen» findest du die aktuelle Liste.',
+  },
+  moorings: 'Liegeplätze',
+  guestAccess: { public: 'Gästeplätze', restaurant: 'Restaurantplätze' },
+  countUnknown: 'Ja, Anzahl nicht bekannt',
+  guestRules: 'Für Gäste',
+  facilities: 'Infrastruktur',
+  unconfirmedFacilities: 'Nicht bestätigt, frag vorher nach:',
+  contact: 'Kontakt',
+  authorityContact: 'Kein direkter Kontakt bekannt. Frag beim Kanton:',
+  noContact:
+    'Für diesen Hafen ist kein Kontakt bekannt. Das kantonale Schifffahrtsamt hilft weiter.',
+  allContacts: 'Kontakte zeigen',
+  operator: 'Betreiber',
+  coordinates: 'Koordinaten',
+  sourceYear: 'Stand der Angaben: {{year}}. Es gelten die Tafeln im Hafen.',
+  sourceUndated: 'Diese Angaben sind undatiert. Es gelten die Tafeln im Hafen.',
+};
