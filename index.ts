@@ -6,6 +6,9 @@ import { loadShippedContent } from './src/loadShippedContent';
 import { createNativeServices } from './src/native/createNativeServices';
 
 const services = createNativeServices();
+
+// The anchor store defines the background location task. That must happen here, at module scope:
+// the system can launch the app for the task alone, and then no component is mounted.
 const stores = createStores(services, loadShippedContent());
 
 registerRootComponent(() => createElement(App, { services, stores }));

@@ -1,5 +1,8 @@
 import { createStoreContext } from '../../../shared/store/createStoreContext';
-import type { AnchorState } from '../store/createAnchorStore';
+import type { AnchorState } from '../store/anchorState';
 
-export const { Context: AnchorContext, useSelector: useAnchorStore } =
-  createStoreContext<AnchorState>('AnchorContext');
+export const {
+  Context: AnchorContext,
+  useSelector: useAnchorStore,
+  useStoreApi: useAnchorStoreApi,
+} = createStoreContext<AnchorState>('AnchorContext');

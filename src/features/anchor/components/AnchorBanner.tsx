@@ -1,0 +1,3 @@
+export function AnchorBanner() {
+  return null;
+}
