@@ -9,7 +9,7 @@ export const batteryMonitor: BatteryMonitor = {
       // An unknown level arrives as -1.
       levelPercent: batteryLevel < 0 ? null : Math.round(batteryLevel * 100),
       isPluggedIn: isCharging || batteryState === BatteryState.NOT_CHARGING,
- isCharging,
+      isCharging,
     };
   },
 };
