@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ShipStation } from '../../src/features/content/core';
 import { readTable } from '../shared/readTable';
+import { loadOperators } from './loadOperators';
 
 const stationRowSchema = z.object({
   didok: z.string(),
@@ -12,11 +13,14 @@ const stationRowSchema = z.object({
 
 /** A station's id is its DIDOK number, which the official timetable uses too. */
 export function loadStations(): ShipStation[] {
-  return readTable('content/stations.tsv', stationRowSchema).map((row) => ({
+  const operatorIds = loadOperators().map(({ id }) => id);
+  const rowSchema = stationRowSchema.extend({ operator: z.enum(operatorIds) });
+  return readTable('content/stations.tsv', rowSchema).map((row) => ({
     id: row.didok,
     name: row.name,
     lake: row.water === 'Walensee' ? 'walen' : 'zurich',
     lat: row.lat,
     lon: row.lon,
+    operatorId: row.operator,
   }));
 }
