@@ -16,6 +16,7 @@ const UNTRANSPILED_PACKAGES = [
   'quickselect',
   'd3-',
   'internmap',
+  '@nodable',
 ];
 
 const commonOptions = {

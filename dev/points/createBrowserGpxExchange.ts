@@ -13,6 +13,8 @@ export function createBrowserGpxExchange(simulator: Simulator): GpxExchange {
       return {
         sizeBytes: file.size,
         readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        // The browser reads the original and makes no copy.
+        deleteCopy: () => {},
       };
     },
 

@@ -14,7 +14,11 @@ function createFakeGpxExchange() {
 
     setNextFile(content: string | Uint8Array) {
       const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-      exchange.nextFile = { sizeBytes: bytes.length, readBytes: async () => bytes };
+      exchange.nextFile = {
+        sizeBytes: bytes.length,
+        readBytes: async () => bytes,
+        deleteCopy: () => void exchange.cachedFileCount--,
+      };
     },
     async pickFile() {
       if (exchange.nextFile) exchange.cachedFileCount++;

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { GpxExchange } from '../../shared/services/pointServices';
 
-/** expo-document-picker copies each picked file into this cache directory on both platforms. */
+/** Where expo-document-picker puts its copies. One stays only if the app ends during an import. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 const EXPORT_DIRECTORY_NAME = 'PointExport';
 
@@ -14,11 +15,15 @@ function deleteCacheDirectory(name: string) {
 
 export const gpxExchange: GpxExchange = {
   async pickFile() {
-    // No type filter: Android's file providers report GPX under several MIME types.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      // Android's file providers report GPX under several MIME types.
+      type: '*/*',
+      // On iOS the picker itself returns a copy (`asCopy`), and a second one would leave it behind.
+      copyToCacheDirectory: Platform.OS !== 'ios',
+    });
     if (!assets?.[0]) return null;
     const file = new File(assets[0].uri);
-    return { sizeBytes: file.size, readBytes: () => file.bytes() };
+    return { sizeBytes: file.size, readBytes: () => file.bytes(), deleteCopy: () => file.delete() };
   },
 
   // The file stays after sharing: on Android the receiving app may read it later.

@@ -1,6 +1,8 @@
+/** The app's own copy of the file that the user picked. */
 export interface PickedFile {
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
+  deleteCopy: () => void;
 }
 
 export interface SharedFile {

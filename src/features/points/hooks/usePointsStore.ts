@@ -1,6 +1,6 @@
 import { createStoreContext } from '../../../shared/store/createStoreContext';
 import type { UserPoint } from '../services/pointSchema';
-import type { PointsState } from '../store/createPointsStore';
+import type { PointsState } from '../store/pointsState';
 
 export const { Context: PointsContext, useSelector: usePointsStore } =
   createStoreContext<PointsState>('PointsContext');

@@ -13,6 +13,7 @@ import { useShowOnMap } from '../../../shared/navigation/useAppNavigation';
 import { PointList } from '../components/PointList';
 import { PointPane } from '../components/PointPane';
 import { SavePositionButton } from '../components/SavePositionButton';
+import { TransferControls } from '../components/TransferControls';
 import { usePointsStore } from '../hooks/usePointsStore';
 
 export function MyPointsScreen() {
@@ -36,6 +37,7 @@ export function MyPointsScreen() {
         <EmptyList />
       )}
       <View style={styles.footer}>
+        <TransferControls />
         <SavePositionButton />
       </View>
     </>

@@ -14,9 +14,9 @@ const KEY_PREFIX = 'point:';
 const POINT_FORMAT: RecordFormat<UserPoint> = { version: 1, schema: pointSchema };
 
 export interface StoredPoints {
-  points: UserPoint[];
+  points: readonly UserPoint[];
   /** The ids of the records that are damaged or belong to a later release. */
-  unreadableIds: string[];
+  unreadableIds: readonly string[];
 }
 
 function getPointKey(id: string): string {
@@ -51,16 +51,17 @@ export async function readPoints(
 
 /** Rejects only when the keys cannot be listed. Unreadable records stay untouched. */
 export async function readAllPoints(storage: KeyValueStore): Promise<StoredPoints> {
-  const stored: StoredPoints = { points: [], unreadableIds: [] };
+  const points: UserPoint[] = [];
+  const unreadableIds: string[] = [];
   for (const ids of splitIntoBatches(await listStoredIds(storage))) {
     const results = await readPoints(storage, ids);
     ids.forEach((id, idIndex) => {
       const result = results[idIndex];
-      if (result?.status === 'found' && result.data.id === id) stored.points.push(result.data);
-      else stored.unreadableIds.push(id);
+      if (result?.status === 'found' && result.data.id === id) points.push(result.data);
+      else unreadableIds.push(id);
     });
   }
-  return stored;
+  return { points, unreadableIds };
 }
 
 export function writePoints(storage: KeyValueStore, points: readonly UserPoint[]): Promise<void> {

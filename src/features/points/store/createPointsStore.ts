@@ -1,35 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../../shared/services/services';
+import { importWaypoints } from '../services/gpx/importWaypoints';
+import { readGpxOutline, RefusedFileError, type GpxOutline } from '../services/gpx/readGpxOutline';
+import { sharePoints } from '../services/gpx/sharePoints';
 import { sortNewestFirst } from '../services/pointList';
-import {
-  findDraftErrors,
-  normalizeDraft,
-  type PointDraft,
-  type UserPoint,
-} from '../services/pointSchema';
+import { findDraftErrors, normalizeDraft, type PointDraft } from '../services/pointSchema';
 import { readAllPoints, removeAllPoints, removePoint, writePoints } from '../services/pointStorage';
-
-export interface PointsState {
-  /** Newest first. Holds only what has been stored. */
-  points: readonly UserPoint[];
-  loadStatus: 'loading' | 'loaded' | 'failed';
-  unreadableIds: readonly string[];
-  /** Reads the stored points; a later call reads them again. Never rejects. */
-  start: () => Promise<void>;
-  /** Creates or replaces the point `id`. Rejects for an invalid `draft` and a failed write. */
-  savePoint: (id: string, draft: PointDraft) => Promise<void>;
-  /** Rejects, and keeps the point, when the write fails. */
-  deletePoint: (id: string) => Promise<void>;
-  /** Removes every record, readable or not, and the cached GPX files. Can reject. */
-  deleteStoredData: () => Promise<void>;
-}
+import type { PointsState, Transfer, TransferResult } from './pointsState';
 
 interface PointsDependencies {
   services: Pick<Services, 'clock' | 'createUuid' | 'gpxExchange' | 'storage' | 'yieldToEventLoop'>;
 }
 
 export function createPointsStore({ services }: PointsDependencies): StoreApi<PointsState> {
-  const { clock, gpxExchange, storage } = services;
+  const { clock, gpxExchange, storage, yieldToEventLoop } = services;
   let lastTask: Promise<unknown> = Promise.resolve();
 
   /** Runs storage tasks one at a time, so that a slow one cannot undo a later one. */
@@ -68,9 +52,47 @@ export function createPointsStore({ services }: PointsDependencies): StoreApi<Po
       set({ points: getOtherPoints(id) });
     }
 
+    async function addWaypoints(outline: GpxOutline): Promise<TransferResult> {
+      // Without the stored points, the import could neither find duplicates nor spare a record.
+      if (get().loadStatus !== 'loaded') return { kind: 'refused', refusal: 'pointsNotLoaded' };
+      const { addedPoints, report } = await importWaypoints(services, outline, get(), (progress) =>
+        set({ transfer: { kind: 'import', progress } }),
+      );
+      set({ points: sortNewestFirst([...addedPoints, ...get().points]) });
+      return { kind: 'imported', report };
+    }
+
+    async function importPickedFile(): Promise<TransferResult | null> {
+      try {
+        const file = await gpxExchange.pickFile();
+        if (!file) return null;
+        return await enqueueTask(async () =>
+          addWaypoints(await readGpxOutline(file, yieldToEventLoop).finally(file.deleteCopy)),
+        );
+      } catch (error) {
+        const refusal = error instanceof RefusedFileError ? error.refusal : 'unreadable';
+        return { kind: 'refused', refusal };
+      }
+    }
+
+    async function exportPoints(): Promise<TransferResult | null> {
+      try {
+        const fileCount = await sharePoints(services, get().points);
+        return fileCount > 1 ? { kind: 'exportSplit', fileCount } : null;
+      } catch {
+        return { kind: 'exportFailed' };
+      }
+    }
+
+    async function runTransfer(transfer: Transfer, task: () => Promise<TransferResult | null>) {
+      if (get().transfer) return;
+      set({ transfer, transferResult: null });
+      set({ transferResult: await task(), transfer: null });
+    }
+
     async function deleteStoredData() {
       await removeAllPoints(storage);
-      set({ points: [], unreadableIds: [], loadStatus: 'loaded' });
+      set({ points: [], unreadableIds: [], loadStatus: 'loaded', transferResult: null });
       await gpxExchange.deleteCachedFiles();
     }
 
@@ -78,9 +100,14 @@ export function createPointsStore({ services }: PointsDependencies): StoreApi<Po
       points: [],
       loadStatus: 'loading',
       unreadableIds: [],
+      transfer: null,
+      transferResult: null,
       start: () => enqueueTask(loadPoints),
       savePoint: (id, draft) => enqueueTask(() => savePoint(id, draft)),
       deletePoint: (id) => enqueueTask(() => deletePoint(id)),
+      importGpx: () => runTransfer({ kind: 'import', progress: 0 }, importPickedFile),
+      exportGpx: () => runTransfer({ kind: 'export' }, exportPoints),
+      dismissTransferResult: () => set({ transferResult: null }),
       deleteStoredData: () => enqueueTask(deleteStoredData),
     };
   });

@@ -65,6 +65,55 @@ export const points: typeof english = {
     unreadable_other:
       '{{count}} gespeicherte Punkte sind nicht lesbar. Sie bleiben unverändert auf diesem Gerät.',
   },
+  transfer: {
+    import: 'GPX-Import',
+    export: 'GPX-Export',
+    progress: 'Import {{percent}} %',
+    added_one: '{{count}} Punkt importiert',
+    added_other: '{{count}} Punkte importiert',
+    noneAdded: 'Keine Punkte importiert',
+    unsaved_one:
+      '{{count}} Punkt konnte nicht gespeichert werden. Gib Speicherplatz frei und importiere die Datei nochmals.',
+    unsaved_other:
+      '{{count}} Punkte konnten nicht gespeichert werden. Gib Speicherplatz frei und importiere die Datei nochmals.',
+    unnamed: 'Wegpunkt {{waypointNumber}}',
+    more: 'und {{count}} weitere',
+    remarks: {
+      duplicate: 'Ausgelassen: schon vorhanden',
+      conflict: 'Ausgelassen: Deine abweichende Version bleibt',
+      outsideCoverage: 'Ausgelassen: ausserhalb der Karte',
+      invalidPosition: 'Ausgelassen: keine gültige Position',
+      damaged: 'Ausgelassen: fehlerhaftes XML',
+      nameShortened: 'Name auf {{maxNameLength}} Zeichen gekürzt',
+      noteShortened: 'Notiz auf {{maxNoteLength}} Zeichen gekürzt',
+      nameMissing: 'Ohne Namen: nach der Position benannt',
+    },
+    routesTitle: 'Ausgelassen: Routen und Tracks',
+    routesDetail: 'Nur einzelne Wegpunkte werden zu Punkten.',
+    refusedTitle: 'Nichts wurde importiert',
+    refusals: {
+      tooLarge:
+        'Die Datei ist grösser als {{maxSizeMb}} MB. Exportiere sie nochmals ohne Tracks oder in mehreren Teilen.',
+      tooManyWaypoints:
+        'Die Datei hat mehr als {{maxCount}} Wegpunkte. Exportiere sie nochmals in mehreren Teilen.',
+      notUtf8:
+        'Die Datei ist kein Text in der Codierung UTF-8. Wähle eine GPX-Datei oder speichere diese nochmals als UTF-8.',
+      notGpx: 'Das ist keine GPX-Datei. Exportiere deine Wegpunkte als GPX und wähle diese Datei.',
+      damaged: 'Die Datei ist beschädigt oder unvollständig. Exportiere oder kopiere sie nochmals.',
+      noWaypoints:
+        'Die Datei enthält keine Wegpunkte. Routen und Tracks lassen sich nicht importieren.',
+      unreadable:
+        'Die Datei liess sich nicht öffnen. Liegt sie in einer Cloud, lade sie zuerst herunter.',
+      pointsNotLoaded:
+        'Deine gespeicherten Punkte konnten nicht geladen werden. Lade sie zuerst und importiere dann nochmals.',
+    },
+    splitTitle: 'Der Export hat {{fileCount}} Dateien',
+    splitMessage:
+      'Deine Punkte passen nicht in eine Datei. Bewahre alle auf und importiere sie einzeln.',
+    exportFailedTitle: 'Der Export ist fehlgeschlagen',
+    exportFailedMessage:
+      'Deine Punkte sind unverändert. Gib Speicherplatz frei und versuche es nochmals.',
+  },
   fixProblems: {
     enableLocation: 'Standort einschalten',
     locationOff: {

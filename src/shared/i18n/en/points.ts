@@ -61,6 +61,51 @@ export const points = {
     unreadable_one: '{{count}} saved point cannot be read. It stays on this device, untouched.',
     unreadable_other: '{{count}} saved points cannot be read. They stay on this device, untouched.',
   },
+  transfer: {
+    import: 'Import GPX',
+    export: 'Export GPX',
+    progress: 'Importing {{percent}} %',
+    added_one: '{{count}} point imported',
+    added_other: '{{count}} points imported',
+    noneAdded: 'No points imported',
+    unsaved_one:
+      '{{count}} point could not be saved. Free up some storage and import the file again.',
+    unsaved_other:
+      '{{count}} points could not be saved. Free up some storage and import the file again.',
+    unnamed: 'waypoint {{waypointNumber}}',
+    more: 'and {{count}} more',
+    remarks: {
+      duplicate: 'Skipped: already in My Points',
+      conflict: 'Skipped: you have another version, which stays',
+      outsideCoverage: 'Skipped: outside the chart',
+      invalidPosition: 'Skipped: no valid position',
+      damaged: 'Skipped: damaged XML',
+      nameShortened: 'Name shortened to {{maxNameLength}} characters',
+      noteShortened: 'Note shortened to {{maxNoteLength}} characters',
+      nameMissing: 'No name: named after its position',
+    },
+    routesTitle: 'Skipped: routes and tracks',
+    routesDetail: 'Only single waypoints become points.',
+    refusedTitle: 'Nothing was imported',
+    refusals: {
+      tooLarge:
+        'The file is larger than {{maxSizeMb}} MB. Export it again without tracks, or in several parts.',
+      tooManyWaypoints:
+        'The file has more than {{maxCount}} waypoints. Export it again in several parts.',
+      notUtf8:
+        'The file is not text in the UTF-8 encoding. Choose a GPX file, or save this one again as UTF-8.',
+      notGpx: 'This is not a GPX file. Export your waypoints as GPX and choose that file.',
+      damaged: 'The file is damaged or cut off. Export or copy it again.',
+      noWaypoints: 'The file has no waypoints. Routes and tracks cannot be imported.',
+      unreadable: 'The file could not be opened. If it is in a cloud storage, download it first.',
+      pointsNotLoaded: 'Your saved points could not be loaded. Load them first, then import again.',
+    },
+    splitTitle: 'The export has {{fileCount}} files',
+    splitMessage:
+      'Your points do not fit into one file. Keep all of them, and import them one by one.',
+    exportFailedTitle: 'The export failed',
+    exportFailedMessage: 'Your points are unchanged. Free up some storage and try again.',
+  },
   fixProblems: {
     enableLocation: 'Turn on location',
     locationOff: {

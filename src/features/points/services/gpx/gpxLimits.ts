@@ -1,0 +1,3 @@
+export const MAX_FILE_SIZE_MB = 10;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
+export const MAX_WAYPOINT_COUNT = 10_000;
