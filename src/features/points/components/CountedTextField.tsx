@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { AppText } from '../../../shared/components/AppText';
 import { useTheme } from '../../../shared/design/theme';
@@ -27,6 +28,11 @@ export function CountedTextField({
   const { t } = useTranslation();
   const { colors, isNight } = useTheme();
   const length = countCodePoints(value);
+
+  useEffect(() => {
+    if (error !== null) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
@@ -54,7 +60,7 @@ export function CountedTextField({
         {...inputProps}
       />
       {error !== null && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="danger">
+        <AppText role="alert" variant="detail" color="danger">
           {error}
         </AppText>
       )}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -9,7 +9,7 @@ import { sizes, spacing } from '../../../shared/design/tokens';
 import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
 import { usePointEditor } from '../hooks/usePointEditor';
 import type { PointDraft } from '../services/pointSchema';
-import { PointForm } from './PointForm';
+import { PointForm, type PointFormHandle } from './PointForm';
 import { PositionPicker } from './PositionPicker';
 
 export interface PointEditorProps {
@@ -24,6 +24,14 @@ export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) 
   const editor = usePointEditor(pointId, initialDraft);
   const { draft, errors, failedOperation, runningOperation, discardGuard, updateDraft } = editor;
   const [isConfirmingDelete, setConfirmingDelete] = useState(false);
+  const form = useRef<PointFormHandle>(null);
+
+  function handleSave() {
+    const error = editor.saveDraft();
+    if (error === 'nameBlank' || error === 'nameTooLong') form.current?.revealField('name');
+    else if (error === 'noteTooLong') form.current?.revealField('note');
+    else Keyboard.dismiss();
+  }
 
   return (
     <Screen isFullWidth title={t(isNew ? 'points.editor.newTitle' : 'points.editor.editTitle')}>
@@ -33,7 +41,13 @@ export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) 
           <PositionPicker draft={draft} onChange={({ lat, lon }) => updateDraft({ lat, lon })} />
         </View>
         <View style={isWideLayout ? styles.sideFormPane : styles.bottomFormPane}>
-          <PointForm draft={draft} errors={errors} isNew={isNew} onChange={updateDraft} />
+          <PointForm
+            ref={form}
+            draft={draft}
+            errors={errors}
+            isNew={isNew}
+            onChange={updateDraft}
+          />
           <View style={styles.footer}>
             {errors.includes('outsideCoverage') && (
               <Notice
@@ -68,7 +82,7 @@ export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) 
                 label={t('common.save')}
                 isBusy={runningOperation === 'save'}
                 isDisabled={runningOperation !== null}
-                onPress={editor.saveDraft}
+                onPress={handleSave}
                 style={styles.saveButton}
               />
             </View>

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { contentStyles } from '../../../shared/components/ScrollContent';
@@ -11,27 +11,37 @@ import {
 import { CategoryPicker } from './CategoryPicker';
 import { CountedTextField } from './CountedTextField';
 
+type FieldName = 'name' | 'note';
+
+export interface PointFormHandle {
+  revealField: (field: FieldName) => void;
+}
+
 interface PointFormProps {
+  ref: Ref<PointFormHandle>;
   draft: PointDraft;
   errors: readonly DraftError[];
   isNew: boolean;
   onChange: (changes: Partial<PointDraft>) => void;
-  /** Shown under the fields. */
-  children?: ReactNode;
 }
 
-export function PointForm({ draft, errors, isNew, onChange, children }: PointFormProps) {
+export function PointForm({ ref, draft, errors, isNew, onChange }: PointFormProps) {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
   const fieldOffsets = useRef({ name: 0, note: 0 });
-  const focusedField = useRef<'name' | 'note' | null>(null);
+  const focusedField = useRef<FieldName | null>(null);
 
-  function revealFocusedField() {
-    if (focusedField.current === null) return;
-    scrollView.current?.scrollTo({ y: fieldOffsets.current[focusedField.current] });
+  useImperativeHandle(ref, () => ({ revealField }));
+
+  function revealField(field: FieldName) {
+    scrollView.current?.scrollTo({ y: fieldOffsets.current[field] });
   }
 
-  function setFocusedField(field: 'name' | 'note' | null) {
+  function revealFocusedField() {
+    if (focusedField.current) revealField(focusedField.current);
+  }
+
+  function setFocusedField(field: FieldName | null) {
     focusedField.current = field;
     revealFocusedField();
   }
@@ -71,7 +81,6 @@ export function PointForm({ draft, errors, isNew, onChange, children }: PointFor
           onBlur={() => setFocusedField(null)}
         />
       </View>
-      {children}
     </ScrollView>
   );
 }

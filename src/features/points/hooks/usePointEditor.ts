@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import type { MapFocus } from '../../../shared/navigation/routes';
 import { useShowOnMap } from '../../../shared/navigation/useAppNavigation';
-import { findDraftErrors, isSameDraft, type PointDraft } from '../services/pointSchema';
+import {
+  findDraftErrors,
+  isSameDraft,
+  type DraftError,
+  type PointDraft,
+} from '../services/pointSchema';
 import { useDiscardGuard } from './useDiscardGuard';
 import { usePointsStore } from './usePointsStore';
 
@@ -13,7 +18,7 @@ export function usePointEditor(pointId: string, initialDraft: PointDraft) {
   const deletePoint = usePointsStore((state) => state.deletePoint);
   const showOnMap = useShowOnMap();
   const [draft, setDraft] = useState(initialDraft);
-  const [refusedSaveCount, setRefusedSaveCount] = useState(0);
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [runningOperation, setRunningOperation] = useState<Operation | null>(null);
   const [failedOperation, setFailedOperation] = useState<Operation | null>(null);
   const discardGuard = useDiscardGuard(!isSameDraft(draft, initialDraft));
@@ -36,16 +41,19 @@ export function usePointEditor(pointId: string, initialDraft: PointDraft) {
   return {
     draft,
     /** A blank name is an error only once the user has tried to save. */
-    errors: errors.filter((error) => error !== 'nameBlank' || refusedSaveCount > 0),
-    refusedSaveCount,
+    errors: errors.filter((error) => error !== 'nameBlank' || hasTriedToSave),
     runningOperation,
     failedOperation,
     discardGuard,
     updateDraft: (changes: Partial<PointDraft>) =>
       setDraft((current) => ({ ...current, ...changes })),
-    saveDraft() {
-      if (errors.length > 0) setRefusedSaveCount(refusedSaveCount + 1);
-      else void finishEditing('save', savePoint(pointId, draft), { kind: 'point', id: pointId });
+    /** Starts saving unless the draft has errors, and returns the first of them. */
+    saveDraft(): DraftError | undefined {
+      setHasTriedToSave(true);
+      if (errors.length === 0) {
+        void finishEditing('save', savePoint(pointId, draft), { kind: 'point', id: pointId });
+      }
+      return errors[0];
     },
     deletePoint: () => void finishEditing('delete', deletePoint(pointId)),
   };

@@ -70,6 +70,7 @@ function mergeNotes(description: string, comment: string): string {
 
 function parseContent(innerXml: string) {
   // The extra child makes the parser return an object for a waypoint without children too.
+  // `true` checks well-formedness: the parser alone would misread a bare "<" without an error.
   const document: unknown = parser.parse(`<wpt>${innerXml}<end/></wpt>`, true);
   return waypointSchema.parse(document).wpt;
 }
