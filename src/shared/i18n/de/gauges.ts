@@ -1,3 +1,49 @@
 import type { gauges as english } from '../en/gauges';
 
-export const gauges: typeof english = {};
+export const gauges: typeof english = {
+  title: 'Seedaten',
+  refresh: 'Aktualisieren',
+  refreshing: 'Wird aktualisiert',
+  measured: '{{station}} · gemessen {{time}}',
+  stale: 'veraltet',
+  noReading: 'Zurzeit kein Messwert',
+  temperature: {
+    title: 'Wassertemperatur',
+    station: 'Linth bei Weesen',
+    explanation: 'Abfluss des Walensees, nicht Zürichsee',
+  },
+  waterPolice: {
+    title: 'Temperatur des Zürichsees',
+    description: 'Auf der Website der Wasserschutzpolizei',
+  },
+  levels: 'Pegelstände',
+  obersee: 'Obersee',
+  levelUnit: 'm ü. M.',
+  fromMean: 'zum {{month}}-Mittel',
+  danger: {
+    label: 'Hochwasserstufe {{level}} von 5: {{name}}',
+    minimal: 'keine oder geringe Gefahr',
+    moderate: 'mässige Gefahr',
+    considerable: 'erhebliche Gefahr',
+    high: 'grosse Gefahr',
+    veryHigh: 'sehr grosse Gefahr',
+  },
+  chart: {
+    level: 'Pegel über 7 Tage: von {{min}} bis {{max}} Meter über Meer',
+    temperature: 'Wassertemperatur über 7 Tage: von {{min}} bis {{max}} °C',
+    loading: 'Die letzten 7 Tage werden geladen …',
+    unavailable: 'Die letzten 7 Tage sind zurzeit nicht verfügbar.',
+  },
+  offline: {
+    cached: 'Das sind die zuletzt empfangenen Werte. Neue kommen, sobald du wieder online bist.',
+    title: 'Noch keine Messwerte',
+    message: 'Geh einmal online. Danach bleiben die letzten Werte auch offline verfügbar.',
+  },
+  failed: {
+    title: 'Aktualisieren fehlgeschlagen',
+    cached:
+      'Das sind die zuletzt empfangenen Werte. Zieh in einer Minute nach unten, um neu zu laden.',
+    message: 'Der Messdienst des Bundes antwortet nicht. Versuche es in einer Minute nochmals.',
+  },
+  source: 'Schweizer Zeit. Die Seepegel haben kein Thermometer.\nQuelle: Bundesamt für Umwelt BAFU',
+};
