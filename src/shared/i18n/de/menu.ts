@@ -27,6 +27,37 @@ export const menu: typeof english = {
         'Die Änderung gilt jetzt, konnte aber nicht gespeichert werden. Gib Speicherplatz frei.',
     },
   },
+  about: {
+    version: 'Version {{version}} · Inhalt vom {{contentDate}}',
+    sourcesTitle: 'Quellen und Lizenzen',
+    sources: {
+      shoreline: {
+        title: 'Uferlinie und Grenzen',
+        description:
+          '{{attribution}}. Auf etwa {{accuracyM}} m genau. Daten des Bundesamts für Statistik (BFS), GEOSTAT, sind für die nichtkommerzielle Nutzung lizenziert.',
+      },
+      placeNames: { title: 'Ortsnamen', description: 'GeoNames, CC BY 4.0' },
+      law: {
+        title: 'Vorschriften und Zonen',
+        description:
+          'Schifffahrtsrecht von Bund und Kantonen, Stand Januar 2027, von einem KI-Modell zusammengefasst. Keine Rechtsberatung; örtliche Verfügungen sind unvollständig.',
+      },
+      ports: {
+        title: 'Häfen und Kontakte',
+        description:
+          'Von einem KI-Modell aus öffentlichen Quellen verschiedener Jahre zusammengestellt. Positionen: swisstopo. Frag im Zweifel beim Betreiber nach.',
+      },
+      ships: {
+        title: 'Schiffstationen und Fahrplan',
+        description: 'opentransportdata.swiss und die Schiffsbetriebe',
+      },
+      gauges: { title: 'Wasserstand und Temperatur', description: 'Bundesamt für Umwelt BAFU' },
+      artwork: {
+        title: 'Schrift und Symbole',
+        description: 'Inter, SIL Open Font License 1.1. Material Design Icons, Apache License 2.0.',
+      },
+    },
+  },
   sport: {
     title: 'Sportprofil',
     description: 'Zeigt die Verbote für deinen Sport und warnt dich beim Hineinfahren.',

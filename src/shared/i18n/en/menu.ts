@@ -24,6 +24,37 @@ export const menu = {
       writeFailed: 'The change applies now, but could not be saved. Free up some storage.',
     },
   },
+  about: {
+    version: 'Version {{version}} · content of {{contentDate}}',
+    sourcesTitle: 'Sources and licences',
+    sources: {
+      shoreline: {
+        title: 'Shoreline and borders',
+        description:
+          '{{attribution}}. Accurate to about {{accuracyM}} m. Data of the Bundesamt für Statistik (BFS), GEOSTAT, is licensed for non-commercial use.',
+      },
+      placeNames: { title: 'Place names', description: 'GeoNames, CC BY 4.0' },
+      law: {
+        title: 'Rules and zones',
+        description:
+          'Federal and cantonal navigation law as of January 2027, summarised by an AI model. Not legal advice; local orders are not complete.',
+      },
+      ports: {
+        title: 'Ports and contacts',
+        description:
+          'Compiled by an AI model from public sources of various years. Positions: swisstopo. Confirm details with the operator.',
+      },
+      ships: {
+        title: 'Ship stations and timetable',
+        description: 'opentransportdata.swiss and the operators',
+      },
+      gauges: { title: 'Water level and temperature', description: 'Bundesamt für Umwelt BAFU' },
+      artwork: {
+        title: 'Typeface and icons',
+        description: 'Inter, SIL Open Font License 1.1. Material Design Icons, Apache License 2.0.',
+      },
+    },
+  },
   sport: {
     title: 'Sport profile',
     description: 'Shows the bans for your sport and warns you when you enter one.',

@@ -1,0 +1,89 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../../shared/components/IconButton';
+import { createStyleHook } from '../../../shared/design/theme';
+import { radii, shadows, sizes, spacing } from '../../../shared/design/tokens';
+import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
+import { useBackHandler } from '../../../shared/navigation/useBackHandler';
+
+/** The bottom sheet opens to at most this fraction of the map's height. */
+export const SHEET_HEIGHT_FRACTION = 0.55;
+
+const SNAP_POINTS = [`${SHEET_HEIGHT_FRACTION * 100}%`];
+
+/** The bottom sheet never covers the speed bar. */
+const SPEED_BAR_CLEARANCE = 84;
+
+interface MapSheetProps {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet on phones and a side panel in the wide layout. The map stays usable. */
+export function MapSheet({ onClose, children }: MapSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  useBackHandler(useIsFocused(), onClose);
+
+  const closeButton = (
+    <View style={styles.closeButton}>
+      <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+
+  if (isWideLayout) {
+    return (
+      <View style={[styles.panelArea, { top: insets.top, right: insets.right }]}>
+        <View style={[styles.surface, styles.panel]}>
+          <View style={styles.header}>{closeButton}</View>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <BottomSheet
+      // As one accessible element, the sheet would hide its content from screen readers.
+      accessible={false}
+      snapPoints={SNAP_POINTS}
+      topInset={insets.top + SPEED_BAR_CLEARANCE}
+      enablePanDownToClose
+      onClose={onClose}
+      backgroundComponent={({ style }) => <View style={[style, styles.sheetSurface]} />}
+      handleComponent={() => (
+        <View style={styles.header}>
+          <View style={styles.grip} />
+          {closeButton}
+        </View>
+      )}
+    >
+      <BottomSheetScrollView contentContainerStyle={styles.content}>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  surface: { backgroundColor: colors.background, boxShadow: shadows.floating },
+  sheetSurface: {
+    backgroundColor: colors.background,
+    boxShadow: shadows.floating,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  panelArea: { position: 'absolute', bottom: 0, padding: spacing.md, pointerEvents: 'box-none' },
+  panel: { width: sizes.sidePanelWidth, flexShrink: 1, borderRadius: radii.sheet },
+  header: { height: 40, alignItems: 'center', paddingTop: spacing.sm, zIndex: 1 },
+  grip: { width: 36, height: 4, borderRadius: radii.full, backgroundColor: colors.outline },
+  closeButton: { position: 'absolute', top: 0, right: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+}));

@@ -1,0 +1,226 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDestination } from '../../src/shared/geo/measure';
+import { createFakeServices } from '../fakes/fakeServices';
+import { OPEN_WATER } from '../fakes/fixes';
+import { flushEffects, pressButton, pressByRole, pressTab, renderApp } from './renderApp';
+
+const LOCATION_OFF = 'Location off — tap to enable';
+
+function createServicesWithAccess(access) {
+  const services = createFakeServices();
+  services.location.access = access;
+  return services;
+}
+
+async function setForeground(services, isForeground) {
+  await act(async () => services.appState.setForeground(isForeground));
+}
+
+describe('speed bar', () => {
+  it('shows 5 m/s as 9.7 kn and 18.0 km/h (acceptance check 4)', async () => {
+    const { sendFixes } = await renderApp();
+
+    await sendFixes(1, { speedMps: 5 });
+
+    expect(screen.getByText('9.7 kn')).toBeOnTheScreen();
+    expect(screen.getByText('18.0 km/h')).toBeOnTheScreen();
+  });
+
+  it('shows no speed and a stale dot after 15 s without a fix', async () => {
+    const { services, sendFixes } = await renderApp();
+    await sendFixes(1, { speedMps: 5 });
+
+    await act(async () => services.clock.advance(15_000));
+
+    expect(screen.getByText('– km/h')).toBeOnTheScreen();
+    expect(services.map.getProps().vessel.isStale).toBe(true);
+  });
+});
+
+describe('location access', () => {
+  it('shows the chip and no dot when access is denied (acceptance check 10)', async () => {
+    const { services } = await renderApp({ services: createServicesWithAccess('denied') });
+
+    expect(screen.getByRole('button', { name: LOCATION_OFF })).toBeOnTheScreen();
+    expect(services.map.getProps().vessel).toBeNull();
+  });
+
+  it('asks again when the chip is tapped', async () => {
+    await renderApp({ services: createServicesWithAccess('denied') });
+
+    await pressButton(LOCATION_OFF);
+
+    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
+  });
+
+  it('leads to the app settings when access is blocked', async () => {
+    const { services } = await renderApp({ services: createServicesWithAccess('blocked') });
+
+    await pressButton(LOCATION_OFF);
+    await pressButton('Open settings');
+
+    expect(services.links.openedSettingsCount).toBe(1);
+  });
+
+  it('leads to the location settings when services are off', async () => {
+    const { services } = await renderApp({ services: createServicesWithAccess('servicesOff') });
+
+    await pressButton(LOCATION_OFF);
+    await pressButton('Open settings');
+
+    expect(services.location.openedSettingsCount).toBe(1);
+  });
+
+  it('removes the chip when the user returns from the settings with access', async () => {
+    const { services } = await renderApp({ services: createServicesWithAccess('blocked') });
+    await setForeground(services, false);
+
+    services.location.access = 'granted';
+    await setForeground(services, true);
+
+    expect(screen.queryByText(LOCATION_OFF)).toBeNull();
+  });
+});
+
+describe('follow mode', () => {
+  const NEXT_POSITION = getDestination(OPEN_WATER, 5, 90);
+
+  it('centres on each fix', async () => {
+    const { services, sendFixes } = await renderApp();
+
+    await sendFixes(1);
+    await sendFixes(1, NEXT_POSITION);
+
+    expect(services.map.cameraMoves.at(-1)).toEqual({ center: NEXT_POSITION });
+  });
+
+  it('ends with a pan', async () => {
+    const { services, sendFixes } = await renderApp();
+    await sendFixes(1);
+
+    act(() => services.map.getProps().onPanStart());
+    await sendFixes(1, NEXT_POSITION);
+
+    expect(services.map.cameraMoves.at(-1).center).toEqual(OPEN_WATER);
+  });
+
+  it('resumes with "Centre"', async () => {
+    const { services, sendFixes } = await renderApp();
+    act(() => services.map.getProps().onPanStart());
+    await sendFixes(1, NEXT_POSITION);
+
+    await pressButton('Centre');
+
+    expect(services.map.cameraMoves.at(-1).center).toEqual(NEXT_POSITION);
+  });
+
+  it.each([
+    [5, 1],
+    [0, 0],
+  ])('at %d m/s holds %d keep-awake tags', async (speedMps, expectedTagCount) => {
+    const { services, sendFixes } = await renderApp();
+
+    await sendFixes(1, { speedMps });
+
+    expect(services.keepAwake.enabledTags.size).toBe(expectedTagCount);
+  });
+
+  it('stays on the lakes and says so when the user is outside the chart', async () => {
+    const { services, sendFixes } = await renderApp();
+
+    await sendFixes(1, { lat: 46.5, lon: 6.6 });
+
+    expect(screen.getByText('You are outside this chart')).toBeOnTheScreen();
+    expect(services.map.cameraMoves).toEqual([]);
+  });
+});
+
+it('hides the ports when their layer is switched off', async () => {
+  const { services } = await renderApp();
+
+  await pressButton('Layers and legend');
+  await pressByRole('switch', /Ports/);
+
+  expect(services.map.getProps().markers.filter(({ kind }) => kind === 'port')).toEqual([]);
+});
+
+it('centres on a place that the search found', async () => {
+  const { services } = await renderApp();
+  await pressButton('Search');
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'hafen waedenswil');
+  await flushEffects();
+  await pressButton(/Hafen Wädenswil/);
+
+  expect(services.map.cameraMoves.at(-1).center).toEqual({ lat: 47.22829, lon: 8.6765 });
+});
+
+describe('first launch', () => {
+  const firstLaunch = () => ({
+    services: createServicesWithAccess('undetermined'),
+    settings: { hasAcceptedDisclaimer: false },
+  });
+
+  it('explains location before the system prompt', async () => {
+    const { services } = await renderApp(firstLaunch());
+
+    expect(screen.getByText('Why Seelotse asks for your location')).toBeOnTheScreen();
+    expect(services.location.access).toBe('undetermined');
+  });
+
+  it('shows the disclaimer after the prompt', async () => {
+    await renderApp(firstLaunch());
+
+    await pressButton('Continue');
+
+    expect(screen.getByText(/does not replace official charts/)).toBeOnTheScreen();
+  });
+
+  it('opens the map with the chip after a denied prompt', async () => {
+    const { services } = await renderApp(firstLaunch());
+    services.location.promptResult = 'denied';
+
+    await pressButton('Continue');
+    await pressButton('I understand');
+
+    expect(screen.getByText(LOCATION_OFF)).toBeOnTheScreen();
+  });
+});
+
+describe('settings', () => {
+  async function openSettings() {
+    const app = await renderApp();
+    await pressTab('More');
+    await pressButton(/^Settings/);
+    return app;
+  }
+
+  it('switches the language at once', async () => {
+    await openSettings();
+
+    await pressByRole('radio', 'Deutsch');
+
+    expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+  });
+
+  it('offers to turn off the speed warning for kitesurfing', async () => {
+    const { stores } = await openSettings();
+
+    await pressByRole('radio', 'Kite');
+    await pressButton('Turn off');
+
+    expect(stores.settings.getState().settings).toMatchObject({
+      sport: 'kite',
+      speedWarning: false,
+    });
+  });
+
+  it('reports a change that could not be stored', async () => {
+    const { services } = await openSettings();
+    services.storage.isWriteFailing = true;
+
+    await pressByRole('radio', 'Night');
+
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  });
+});
