@@ -15,7 +15,6 @@ const LOGO_CORNER_RADIUS = 230;
 
 /** Android shows the central 72 of an adaptive icon's 108 dp and guarantees a circle of 66 dp. */
 const ADAPTIVE_SCALE = 0.66;
-const FULL_BLEED_SCALE = 1.4;
 
 function writeImage(fileName: string, sizePx: number, draw: (context: SKRSContext2D) => void) {
   const canvas = createCanvas(sizePx, sizePx);
@@ -46,9 +45,6 @@ void runCommand(() => {
   );
   writeImage('adaptive-monochrome.png', 432, (context) =>
     drawMark(context, SILHOUETTE_COLORS, ADAPTIVE_SCALE),
-  );
-  writeImage('notification-icon.png', 96, (context) =>
-    drawMark(context, SILHOUETTE_COLORS, FULL_BLEED_SCALE),
   );
   writeImage('splash.png', 1024, (context) => drawMark(context, BRAND_COLORS, 1));
   console.log(`Wrote the icons to ${OUTPUT_DIRECTORY}.`);

@@ -5,13 +5,13 @@ export const ARTWORK_SIZE = 1024;
 
 const CENTER = ARTWORK_SIZE / 2;
 const SAIL_CORNER_WIDTH = 30;
-const WAVE_WIDTH = 46;
-const CONTOUR_RADII = [620, 500, 380];
+const WAVE_WIDTH = 42;
+const CONTOUR_RADII = [630, 520, 410];
 
-const LEFT_SAIL = new Path2D('M482 186C440 350 372 508 276 636C344 598 414 574 482 564Z');
-const RIGHT_SAIL = new Path2D('M542 186C584 350 652 508 748 636C680 598 610 574 542 564Z');
-const UPPER_WAVE = new Path2D('M272 746C352 746 412 688 512 688S672 746 752 746');
-const LOWER_WAVE = new Path2D('M372 832C422 824 452 796 512 796S602 824 652 832');
+const LEFT_SAIL = new Path2D('M582 196L262 606L490 550Z');
+const RIGHT_SAIL = new Path2D('M642 204C712 340 742 500 716 652L550 562Z');
+const UPPER_WAVE = new Path2D('M242 750c76 0 104-42 180-42s104 42 180 42s104-42 180-42');
+const LOWER_WAVE = new Path2D('M340 814c24-8 48-14 82-14c76 0 104 42 180 42c34 0 58-6 82-14');
 
 export interface MarkColors {
   leftSail: string;
@@ -51,7 +51,7 @@ export function drawBackground(context: SKRSContext2D): void {
   }
 }
 
-/** Draws two sails that form a heading arrow above two waves, scaled about the centre. */
+/** Draws a heading arrow, whose halves are also a heeling boat's sails, above two waves, scaled about the centre. */
 export function drawMark(context: SKRSContext2D, colors: MarkColors, scale: number): void {
   context.save();
   context.translate(CENTER, CENTER);
