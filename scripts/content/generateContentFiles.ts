@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { bundleSchema } from '../../src/features/content/core';
+import { bundleSchema, releaseSchema } from '../../src/features/content/core';
 import { shorelineSchema } from '../../src/shared/map/shorelineSchema';
 import { loadArticles } from '../articles/loadArticles';
 import { loadContacts } from '../contacts/loadContacts';
@@ -12,8 +12,6 @@ import { buildZones } from '../zones/buildZones';
 
 const RELEASE_PATH = 'content/release.json';
 const VERSION_LENGTH = 12;
-
-const releaseSchema = bundleSchema.pick({ version: true, publishedAt: true });
 
 /**
  * The version is a hash of the collections, and `publishedAt` moves only when it changes. So equal

@@ -1,19 +1,28 @@
 import { z } from 'zod';
 import { infoArticleSchema } from './articleSchema';
+import { findBundleProblems } from './bundleConsistency';
 import { contactSchema } from './contactSchema';
 import { portSchema } from './portSchema';
 import { timetableSchema } from './timetableSchema';
 import { zoneSchema } from './zoneSchema';
 
-/** The one schema of `bundle.json`, for the pipeline and the app. Unknown fields are ignored. */
-export const bundleSchema = z.object({
+export const releaseSchema = z.object({
   version: z.string().min(1),
   publishedAt: z.iso.datetime({ offset: true }),
-  zones: z.array(zoneSchema),
-  ports: z.array(portSchema),
-  ...timetableSchema.shape,
-  infoArticles: z.array(infoArticleSchema),
-  contacts: z.array(contactSchema),
 });
+
+/** The one schema of `bundle.json`, for the pipeline and the app. Unknown fields are ignored. */
+export const bundleSchema = z
+  .object({
+    ...releaseSchema.shape,
+    zones: z.array(zoneSchema),
+    ports: z.array(portSchema),
+    ...timetableSchema.shape,
+    infoArticles: z.array(infoArticleSchema),
+    contacts: z.array(contactSchema),
+  })
+  .superRefine((bundle, context) => {
+    for (const message of findBundleProblems(bundle)) context.addIssue(message);
+  });
 
 export type ContentBundle = z.infer<typeof bundleSchema>;
