@@ -1,1 +1,56 @@
-export const offline = {};
+export const offline = {
+  title: 'Offline use',
+  megabytes: '{{size}} MB',
+  pack: {
+    title: 'Offline pack',
+    purpose:
+      'Chart tiles for the map where there is no reception. Zones, warnings and the guide work offline even without them.',
+    notDownloaded: 'Not downloaded',
+    notDownloadedWithSize: 'Not downloaded · {{size}}',
+    checking: 'Checking the size …',
+    installed: '{{size}} · Updated {{date}}, {{time}}',
+    ready: 'Ready for offline use',
+    updateAvailable: 'Update available',
+    download: 'Download ({{size}})',
+    update: 'Update ({{size}})',
+    delete: 'Delete offline pack',
+    downloading: 'Downloading … {{percent}} %',
+    unpacking: 'Unpacking … {{percent}} %',
+    needsConnection: 'Connect to the internet to download it.',
+    previousPackKept: 'Your current pack stays in use.',
+    deleteTitle: 'Delete the offline pack?',
+    deleteMessage:
+      'Without reception the map then shows the built-in chart. Your points and settings stay.',
+  },
+  errors: {
+    network: 'The connection was lost. Check your reception and try again.',
+    server: 'The pack is not available right now. Try again later.',
+    invalid: 'The data arrived damaged. On public Wi-Fi, sign in first and try again.',
+    tooLarge: 'The pack is larger than this version of the app accepts. Update the app.',
+    storage: 'The pack could not be saved. Free up some storage and try again.',
+    deletion: 'The pack could not be deleted. Try again.',
+  },
+  content: {
+    title: 'Zones, ports and timetable',
+    published: 'As of {{date}}',
+    check: 'Check for updates',
+    checking: 'Checking for updates …',
+    upToDate: 'Up to date',
+    failed: 'The update failed. This edition stays in use.',
+    tooLarge: 'The update is too large for this version of the app.',
+    storage: 'Free up some storage for the update.',
+    waitsForConnection: 'Updates when you are back online',
+    updatesWithApp: 'Updates come with new versions of the app',
+  },
+  builtIn: {
+    title: 'Works without reception',
+    description: 'The chart, zones, warnings and guide are built into the app.',
+  },
+  offer: {
+    title: 'Take the chart offline',
+    message: '{{size}}, for spots without reception',
+    done: 'The chart is saved',
+    doneMessage: 'It now shows without reception too.',
+    failed: 'Download failed',
+  },
+};

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { ContentError } from '../../../shared/services/ContentError';
+import type { ContentClient } from '../../../shared/services/offlineServices';
+import { parseJson } from './parseJson';
+
+export const MANIFEST_FILE_NAME = 'pack-manifest.json';
+export const MAX_PACK_BYTES = 200_000_000;
+
+const MAX_MANIFEST_BYTES = 100_000;
+
+const zoomSchema = z.int().min(0).max(22);
+
+export const packManifestSchema = z
+  .object({
+    version: z.string().min(1),
+    /** The archive beside the manifest. */
+    fileName: z.string().regex(/^[\w-]+\.zip$/),
+    sizeBytes: z.int().positive(),
+    sha256: z.hash('sha256'),
+    tileCount: z.int().positive(),
+    minZoom: zoomSchema,
+    maxZoom: zoomSchema,
+  })
+  .refine(({ minZoom, maxZoom }) => minZoom <= maxZoom, 'minZoom exceeds maxZoom');
+
+export type PackManifest = z.infer<typeof packManifestSchema>;
+
+/** Rejects with a `ContentError`, also for a pack above `MAX_PACK_BYTES`. */
+export async function fetchPackManifest(
+  client: ContentClient,
+  signal?: AbortSignal,
+): Promise<PackManifest> {
+  const file = await client.fetchFile({
+    fileName: MANIFEST_FILE_NAME,
+    maxBytes: MAX_MANIFEST_BYTES,
+    signal,
+  });
+  const text = new TextDecoder().decode(file?.bytes);
+  const manifest = parseJson(packManifestSchema, text, MANIFEST_FILE_NAME);
+  if (manifest.sizeBytes > MAX_PACK_BYTES) {
+    throw new ContentError('tooLarge', `sizeBytes ${manifest.sizeBytes} exceeds ${MAX_PACK_BYTES}`);
+  }
+  return manifest;
+}
