@@ -23,6 +23,7 @@ async function openFromMore(page: Page, t: TFunction, entry: 'MyPoints' | 'Priva
 }
 
 async function importText(page: Page, t: TFunction, text: string) {
+  await page.getByRole('button', { name: t('points.transfer.button'), exact: true }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, t('points.transfer.import'));
   const file = { name: 'points.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(text) };
@@ -75,7 +76,11 @@ captureScreens('privacy', async ({ page, t, open, capture }) => {
   await tapButton(page, t('privacy.deleteAll.title'));
   await capture('delete-all');
   await tapButton(page, t('common.cancel'));
-  await tapButton(page, t('privacy.transfer.title'));
+  await tapButton(page, t('points.transfer.title'));
+  await capture('transfer');
+  await tapButton(page, t('common.cancel'));
+  await tapButton(page, t('common.back'));
+  await openFromMore(page, t, 'MyPoints');
   await capture('points-without-location');
   await tapButton(page, t('points.list.savePosition'));
   await capture('location-off');

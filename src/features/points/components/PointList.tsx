@@ -25,8 +25,21 @@ export function PointList({ selectedId, onSelect }: PointListProps) {
   const order = t(isSortedByDistance ? 'points.list.nearestFirst' : 'points.list.newestFirst');
   return (
     <>
-      <View style={styles.controls}>
+      <View style={styles.search}>
         <SearchField label={t('points.list.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <FlatList
+        data={matchingPoints}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PointCard
+            point={item}
+            distanceM={position && getDistanceM(position, item)}
+            isSelected={item.id === selectedId}
+            onPress={onSelect}
+          />
+        )}
+        ListHeaderComponent={
         <View style={styles.summary}>
           <AppText variant="label" color="textSecondary" style={styles.summaryText}>
             {`${t('points.list.pointCount', { count: matchingPoints.length })} · ${order}`}
@@ -41,18 +54,7 @@ export function PointList({ selectedId, onSelect }: PointListProps) {
             />
           )}
         </View>
-      </View>
-      <FlatList
-        data={matchingPoints}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <PointCard
-            point={item}
-            distanceM={position && getDistanceM(position, item)}
-            isSelected={item.id === selectedId}
-            onPress={onSelect}
-          />
-        )}
+}
         ListEmptyComponent={
           <EmptyState
             icon="map-search-outline"
@@ -70,10 +72,10 @@ export function PointList({ selectedId, onSelect }: PointListProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   // As high as the sort button, so that the rows stay in place when it appears.
-  summary: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  summary: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm, flexDirection: 'row', alignItems: 'center' },
   summaryText: { flex: 1 },
   sortButton: { paddingHorizontal: spacing.xs },
-  cards: { gap: spacing.sm, paddingTop: 2 },
+  cards: { gap: spacing.sm, paddingTop: 0 },
 });

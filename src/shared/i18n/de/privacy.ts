@@ -22,7 +22,7 @@ export const privacy: typeof english = {
         'Google sieht, welches Gebiet du anschaust, und es gelten dessen Datenschutzregeln. Die eingebaute Karte kommt ohne Google aus.',
     },
     nothingElse:
-      'Sonst niemanden. Keine unserer Anfragen enthält deine Position oder eine Kennung. Wie jeder Server sehen diese deine IP-Adresse.',
+      'Sonst niemanden. Keine unserer Anfragen enthält deine Position oder eine Kennung. Die drei sehen deine IP-Adresse, wie jeder Server.',
   },
   builtInChart: { title: 'Eingebaute Karte verwenden', description: 'Kein Kontakt zu Google' },
   local: {
@@ -39,10 +39,6 @@ export const privacy: typeof english = {
     },
   },
   yourData: 'Deine Daten',
-  transfer: {
-    title: 'Punkte exportieren oder importieren',
-    description: 'Als GPX-Datei, unter «Meine Punkte»',
-  },
   deleteAll: {
     title: 'Alle meine Daten löschen',
     description: 'Punkte, Einstellungen und Ankerwache',

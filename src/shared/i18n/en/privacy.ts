@@ -19,7 +19,7 @@ export const privacy = {
         'Google sees which area you look at, and its own privacy terms apply. The built-in chart avoids Google.',
     },
     nothingElse:
-      'Nothing else. No request of ours carries your position or an identifier. Like every server, these see your IP address.',
+      'Nothing else. No request of ours carries your position or an identifier. The three see your IP address, as every server does.',
   },
   builtInChart: { title: 'Use the built-in chart', description: 'No contact with Google' },
   local: {
@@ -36,7 +36,6 @@ export const privacy = {
     },
   },
   yourData: 'Your data',
-  transfer: { title: 'Export or import points', description: 'As a GPX file, in My Points' },
   deleteAll: {
     title: 'Delete all my data',
     description: 'Points, settings and anchor watch',
