@@ -1,3 +1,107 @@
+import { Fragment, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '../../../shared/components/ChipRow';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { FilterChip } from '../../../shared/components/FilterChip';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { Screen } from '../../../shared/components/Screen';
+import { ScrollContent } from '../../../shared/components/ScrollContent';
+import { SearchField } from '../../../shared/components/SearchField';
+import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { SplitView } from '../../../shared/components/SplitView';
+import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { createSearchEntries, searchEntries } from '../../../shared/text/search';
+import { ARTICLE_SECTIONS, type ArticleSection } from '../../content/core';
+import { ArticlePane } from '../components/ArticlePane';
+import { ArticleRow } from '../components/ArticleRow';
+import { SECTION_SYMBOLS } from '../components/articleSymbols';
+import { EmergencyActions } from '../components/EmergencyActions';
+import { useArticles } from '../hooks/useArticles';
+
 export function InfoScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isWideLayout = useIsWideLayout();
+  const articles = useArticles();
+  const [query, setQuery] = useState('');
+  const [selectedSection, setSelectedSection] = useState<ArticleSection | null>(null);
+  const [selectedArticleId, setSelectedArticleId] = useState<string | null>(null);
+
+  const entries = useMemo(
+    () =>
+      createSearchEntries(articles, ({ title, summary, bodyMarkdown }) =>
+        [title, summary, bodyMarkdown].join(' '),
+      ),
+    [articles],
+  );
+  const matches = searchEntries(entries, query);
+  const isSearching = query.trim() !== '';
+  const groups = (selectedSection ? [selectedSection] : ARTICLE_SECTIONS)
+    .map((section) => ({
+      section,
+      members: matches.filter((article) => article.section === section),
+      hasNumbers: section === 'emergency' && !isSearching,
+    }))
+    .filter(({ members, hasNumbers }) => members.length > 0 || hasNumbers);
+  const listedArticles = groups.flatMap(({ members }) => members);
+  const shownArticle =
+    listedArticles.find(({ id }) => id === selectedArticleId) ?? listedArticles[0];
+
+  function selectArticle(articleId: string) {
+    if (isWideLayout) setSelectedArticleId(articleId);
+    else navigation.navigate('Article', { articleId });
+  }
+
+  function clearFilters() {
+    setQuery('');
+    setSelectedSection(null);
+  }
+
+  const list = (
+    <ScrollContent keyboardDismissMode="on-drag">
+      <SearchField label={t('articles.search')} value={query} onChangeText={setQuery} />
+      <ChipRow>
+        {ARTICLE_SECTIONS.map((section) => (
+          <FilterChip
+            key={section}
+            icon={SECTION_SYMBOLS[section].icon}
+            label={t(`articles.sections.${section}`)}
+            isSelected={section === selectedSection}
+            onPress={() => setSelectedSection(section === selectedSection ? null : section)}
+          />
+        ))}
+      </ChipRow>
+      {groups.map(({ section, members, hasNumbers }) => (
+        <Fragment key={section}>
+          <SectionTitle>{t(`articles.sections.${section}`)}</SectionTitle>
+          {hasNumbers && <EmergencyActions />}
+          <ListGroup>
+            {members.map((article) => (
+              <ArticleRow
+                key={article.id}
+                article={article}
+                isSelected={isWideLayout && article === shownArticle}
+                onPress={() => selectArticle(article.id)}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+      {groups.length === 0 && (
+        <EmptyState
+          icon="magnify-close"
+          title={t('articles.empty.title')}
+          message={t('articles.empty.message')}
+          action={{ label: t('articles.empty.action'), onPress: clearFilters }}
+        />
+      )}
+    </ScrollContent>
+  );
+
+  return (
+    <Screen isFullWidth title={t('articles.title')}>
+      <SplitView list={list} detail={shownArticle && <ArticlePane article={shownArticle} />} />
+    </Screen>
+  );
 }

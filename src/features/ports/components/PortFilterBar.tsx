@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../../shared/components/ChipRow';
 import { FilterChip } from '../../../shared/components/FilterChip';
 import { SearchField } from '../../../shared/components/SearchField';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
@@ -44,13 +45,7 @@ export function PortFilterBar({ filter, onChange }: PortFilterBarProps) {
         value={filter.lake ?? 'all'}
         onChange={(lake) => onChange({ ...filter, lake: lake === 'all' ? null : lake })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipRow>
         {REQUIREMENTS.map((requirement) => (
           <FilterChip
             key={requirement}
@@ -60,14 +55,11 @@ export function PortFilterBar({ filter, onChange }: PortFilterBarProps) {
             onPress={() => toggleRequirement(requirement)}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm },
-  // The chips scroll under the list's side margins.
-  chipScroller: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
