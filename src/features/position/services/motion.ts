@@ -38,9 +38,12 @@ function getSpeedMps(fix: Fix, previousFix: Fix | null): number | null {
   return toKmh(derivedSpeedMps) > MAX_DERIVED_SPEED_KMH ? null : derivedSpeedMps;
 }
 
-function getCourseDeg(fix: Fix, previousFix: Fix | null): number | null {
+function getCourseDeg(fix: Fix, previous: Motion | null): number | null {
   if (isPresent(fix.courseDeg)) return fix.courseDeg;
-  return previousFix && getBearingDeg(previousFix, fix);
+  if (!previous) return null;
+  // The bearing between equal positions is undefined and would read as north.
+  const hasMoved = fix.lat !== previous.fix.lat || fix.lon !== previous.fix.lon;
+  return hasMoved ? getBearingDeg(previous.fix, fix) : previous.courseDeg;
 }
 
 /** The median, unlike the mean, ignores a single jump and follows a real change within two fixes. */
@@ -57,9 +60,8 @@ function getSmoothedSpeedMps(speedsMps: readonly number[]): number | null {
 export function updateMotion(motion: Motion | null, fix: Fix): Motion {
   const gapMs = motion ? fix.timestampMs - motion.fix.timestampMs : Infinity;
   const previous = gapMs > 0 && gapMs <= MAX_FIX_GAP_MS ? motion : null;
-  const previousFix = previous?.fix ?? null;
 
-  const fixSpeedMps = getSpeedMps(fix, previousFix);
+  const fixSpeedMps = getSpeedMps(fix, previous?.fix ?? null);
   const earlierSpeedsMps = previous?.recentSpeedsMps ?? [];
   const recentSpeedsMps =
     fixSpeedMps === null
@@ -72,6 +74,6 @@ export function updateMotion(motion: Motion | null, fix: Fix): Motion {
     isContinuous: previous !== null,
     recentSpeedsMps,
     speedMps,
-    courseDeg: speedMps ? getCourseDeg(fix, previousFix) : null,
+    courseDeg: speedMps ? getCourseDeg(fix, previous) : null,
   };
 }

@@ -5,6 +5,9 @@ import type { Services } from '../../../shared/services/services';
 import { isAcceptableFix, sortFixes } from '../services/fixValidation';
 import { MAX_FIX_GAP_MS, updateMotion, type Motion } from '../services/motion';
 
+/** The system reports neither a change of the location switch nor a GPS that has become usable. */
+const RETRY_DELAY_MS = 5000;
+
 export interface PositionState {
   /** Null until the system has answered. */
   access: LocationAccess | null;
@@ -35,6 +38,7 @@ export function createPositionStore({
   const fixListeners = new Set<FixListener>();
   let watcher: Promise<Unsubscribe | null> | null = null;
   let cancelStaleTimer = () => {};
+  let cancelRetryTimer = () => {};
 
   return createStore<PositionState>((set, get) => {
     function handleFixes(fixes: readonly Fix[]) {
@@ -57,14 +61,15 @@ export function createPositionStore({
     }
 
     async function startWatcher() {
-      // After a rejection, the next change of access or app state tries again.
-      watcher ??= location.watchFixes(handleFixes).catch(() => (watcher = null));
+      // Each watcher gets its own listener, because the previous one may still be unsubscribing.
+      watcher ??= location.watchFixes((fixes) => handleFixes(fixes)).catch(() => (watcher = null));
       await watcher;
     }
 
     function stopWatcher() {
       void watcher?.then((unsubscribe) => unsubscribe?.());
       watcher = null;
+      cancelRetryTimer();
       cancelStaleTimer();
       set({ isStale: get().motion !== null });
     }
@@ -73,6 +78,12 @@ export function createPositionStore({
       set(access === 'granted' ? { access } : { access, motion: null, receivedAtMs: null });
       if (access === 'granted' && appState.isForeground()) await startWatcher();
       else stopWatcher();
+
+      const canRecover = access === 'granted' || access === 'servicesOff';
+      if (canRecover && watcher === null && appState.isForeground()) {
+        cancelRetryTimer();
+        cancelRetryTimer = clock.startTimer(RETRY_DELAY_MS, () => void refreshAccess());
+      }
     }
 
     async function refreshAccess() {
