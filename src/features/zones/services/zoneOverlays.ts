@@ -7,7 +7,7 @@ import { createHatch } from './hatch';
 import { getClosedRings } from './polygonIndex';
 import { isSportBanned } from './zoneStatus';
 
-const LINE_WIDTHS = { speedEdge: 1, sportEdge: 1.5, exclusionEdge: 2, hatch: 1 };
+const LINE_WIDTHS = { speedEdge: 1, sportEdge: 1.25, exclusionEdge: 2, hatch: 1 };
 
 export interface ZoneOverlays {
   polygons: MapPolygon[];
@@ -24,6 +24,11 @@ function createFill(layer: Zone['type'], zone: Zone, fillColor: string): MapPoly
   return { id: `${layer}:${zone.id}`, ring: zone.polygon, holes: zone.holes ?? [], fillColor };
 }
 
+/** The inner shore zone's edges lie on land and on the edge of the outer one. */
+function hasOwnEdge(zone: Zone): boolean {
+  return zone.shoreBand !== 'inner';
+}
+
 function createEdges(layer: Zone['type'], zones: Zone[], color: string, width: number) {
   const exactLines = zones.filter((zone) => !zone.isApproximate).flatMap(getClosedRings);
   const approximateLines = zones.filter((zone) => zone.isApproximate).flatMap(getClosedRings);
@@ -33,15 +38,17 @@ function createEdges(layer: Zone['type'], zones: Zone[], color: string, width: n
   ];
 }
 
-function createSpeedLayer(zones: Zone[], colors: ChartColors): ZoneOverlays {
+function createSpeedLayer(zones: Zone[], banZones: Zone[], colors: ChartColors): ZoneOverlays {
   const innerZones = zones.filter((zone) => zone.shoreBand === 'inner');
   const otherZones = zones.filter((zone) => zone.shoreBand !== 'inner');
+  // A zone that also shows as a ban has the purple edge only.
+  const edgedZones = zones.filter((zone) => hasOwnEdge(zone) && !banZones.includes(zone));
   return {
     polygons: [
       ...otherZones.map((zone) => createFill('speedShore', zone, colors.speedZoneOuterFill)),
       ...innerZones.map((zone) => createFill('speedShore', zone, colors.speedZoneInnerFill)),
     ],
-    polylines: createEdges('speedShore', otherZones, colors.speedZoneEdge, LINE_WIDTHS.speedEdge),
+    polylines: createEdges('speedShore', edgedZones, colors.speedZoneEdge, LINE_WIDTHS.speedEdge),
   };
 }
 
@@ -51,7 +58,7 @@ function createSportLayer(zones: Zone[], colors: ChartColors): ZoneOverlays {
     polylines: [
       {
         id: 'sportBan:edges',
-        lines: zones.flatMap(getClosedRings),
+        lines: zones.filter(hasOwnEdge).flatMap(getClosedRings),
         color: colors.sportBanEdge,
         width: LINE_WIDTHS.sportEdge,
         isDashed: true,
@@ -76,7 +83,7 @@ function createExclusionLayer(zones: Zone[], colors: ChartColors): ZoneOverlays 
   };
 }
 
-/** Returns the visible layers of the `zones` that apply on `date`: orange, then purple, then red. */
+/** Returns the visible layers of the `zones` that apply on `date`, in drawing order. */
 export function createZoneOverlays(
   zones: readonly Zone[],
   { hiddenLayers, sport, date, colors }: OverlayOptions,
@@ -89,13 +96,16 @@ export function createZoneOverlays(
       .filter((zone) => isZoneActive(zone, date));
   }
 
-  const layers = [
-    createSpeedLayer(selectZones('speedShore'), colors),
-    createSportLayer(selectZones('sportBan'), colors),
-    createExclusionLayer(selectZones('exclusion'), colors),
-  ];
+  const banZones = selectZones('sportBan');
+  const speed = createSpeedLayer(selectZones('speedShore'), banZones, colors);
+  const sportBan = createSportLayer(banZones, colors);
+  const exclusion = createExclusionLayer(selectZones('exclusion'), colors);
+  // Where orange and purple overlap, a rider sees the ban and everyone else the speed limit.
+  const fillOrder = sport === 'none' ? [sportBan, speed, exclusion] : [speed, sportBan, exclusion];
   return {
-    polygons: layers.flatMap(({ polygons }) => polygons),
-    polylines: layers.flatMap(({ polylines }) => polylines).filter(({ lines }) => lines.length > 0),
+    polygons: fillOrder.flatMap(({ polygons }) => polygons),
+    polylines: [speed, sportBan, exclusion]
+      .flatMap(({ polylines }) => polylines)
+      .filter(({ lines }) => lines.length > 0),
   };
 }

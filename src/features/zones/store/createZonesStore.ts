@@ -27,11 +27,12 @@ interface ZonesDependencies {
   settings: SettingsStore;
 }
 
-/** Vibrates once for the most urgent banner that `status` adds to `previous`. */
-function playHaptics(haptics: Haptics, previous: ZoneStatus, status: ZoneStatus) {
-  const hasAppeared = (key: keyof ZoneStatus) => !previous[key] && status[key];
+/** Vibrates once for the most urgent banner that `state` adds to `previous`. */
+function playHaptics(haptics: Haptics, previous: ZonesState, state: ZonesState) {
+  const hasAppeared = (key: keyof ZoneStatus) => !previous[key] && state[key];
+  const hasNewNotice = hasAppeared('noticeZone') && !state.isNoticeDismissed;
   if (hasAppeared('exclusionZone') || hasAppeared('isSpeedWarningOn')) haptics.playWarning();
-  else if (hasAppeared('sportBanZone') || hasAppeared('noticeZone')) haptics.playTap();
+  else if (hasAppeared('sportBanZone') || hasNewNotice) haptics.playTap();
 }
 
 export function createZonesStore({
@@ -47,9 +48,10 @@ export function createZonesStore({
     function publishStatus() {
       const previous = get();
       const status = getZoneStatus(tracking, settings.getState().settings);
-      const isNoticeDismissed = previous.isNoticeDismissed && status.noticeZone !== null;
-      set({ ...status, isNoticeDismissed });
-      playHaptics(haptics, previous, status);
+      // Losing the position is no evidence of having left the zone.
+      const hasLeftNoticeZone = tracking !== null && status.noticeZone === null;
+      set({ ...status, isNoticeDismissed: previous.isNoticeDismissed && !hasLeftNoticeZone });
+      playHaptics(haptics, previous, get());
     }
 
     function handlePosition({ motion, isStale }: PositionState, previous?: PositionState) {
