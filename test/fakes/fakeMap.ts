@@ -24,6 +24,10 @@ export function createFakeMap() {
     ProviderMap,
     cameraMoves,
     /** Returns the props of the map that was mounted last. */
-    getProps: () => mountedMaps[mountedMaps.length - 1].current,
+    getProps() {
+      const latestProps = mountedMaps.at(-1);
+      if (!latestProps) throw new Error('No provider map is mounted');
+      return latestProps.current;
+    },
   };
 }
