@@ -67,13 +67,14 @@ export function MapView({ ref, initialCamera, onCameraChange, ...props }: MapVie
   }
 
   function handleProviderRest(restingCamera: MapCamera) {
-    if (isOutlineShown) return;
-    setCamera(restingCamera);
-    onCameraChange?.(restingCamera);
+    // A hidden provider may lag behind. Its rest can also end a zoom that made the outline appear.
+    const currentCamera = isOutlineShown ? camera : restingCamera;
+    setCamera(currentCamera);
+    onCameraChange?.(currentCamera);
   }
 
   const rendererProps: Omit<RendererProps, 'onCameraChange'> = {
-    initialCamera: camera,
+    camera,
     padding,
     polygons: props.polygons ?? NO_ITEMS,
     polylines: props.polylines ?? NO_ITEMS,

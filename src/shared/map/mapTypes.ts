@@ -95,12 +95,11 @@ export interface MapViewProps {
   onCameraChange?: (camera: MapCamera) => void;
 }
 
-/**
- * What MapView passes to a renderer: defaults applied, `markers` thinned, and `initialCamera`
- * updated so that a renderer mounted later starts where the last one was.
- */
-export interface RendererProps extends Required<Omit<MapViewProps, 'ref'>> {
+/** What MapView passes to a renderer: defaults applied and `markers` thinned. */
+export interface RendererProps extends Required<Omit<MapViewProps, 'ref' | 'initialCamera'>> {
   ref?: Ref<MapHandle>;
+  /** Where the camera rests or is heading. A renderer starts here and then follows `ref`. */
+  camera: MapCamera;
   shoreline: Shoreline;
 }
 

@@ -100,6 +100,6 @@ export const ChartCanvas = memo(function ChartCanvas(props: ChartCanvasProps) {
 });
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, pointerEvents: 'none', userSelect: 'none' },
+  canvas: { flex: 1, pointerEvents: 'none' },
   centered: { position: 'absolute', left: '50%', top: '50%' },
 });

@@ -7,6 +7,7 @@ import type { MapPolygon, MapPolyline } from '../mapTypes';
 import type { Shoreline } from '../shorelineSchema';
 import { createBasePaths, createPolygonPaths, createPolylinePaths } from './chartPaths';
 
+const GRATICULE_OPACITY = 0.14;
 const WIDENED_CANAL_WIDTH = 1.6;
 /** Below this zoom the zones' edges get thinner, since the zones are only a few points wide. */
 const FULL_LINE_WIDTH_ZOOM = 13;
@@ -36,6 +37,11 @@ export const ChartShapes = memo(function ChartShapes({
   return (
     <G fill="none" strokeLinejoin="round">
       <Rect width={viewport.width} height={viewport.height} fill={chartColors.water} />
+      <Path
+        d={basePaths.graticule}
+        stroke={chartColors.waterLabel}
+        strokeOpacity={GRATICULE_OPACITY}
+      />
       {createPolygonPaths(polygons, viewport).map(({ polygon, path }) => (
         <Path key={polygon.id} d={path} fill={polygon.fillColor} fillRule="evenodd" />
       ))}
@@ -43,7 +49,6 @@ export const ChartShapes = memo(function ChartShapes({
         <Path
           key={polyline.id}
           d={path}
-          fill="none"
           stroke={polyline.color}
           strokeWidth={polyline.width * lineScale}
           strokeDasharray={polyline.isDashed ? LINE_STYLES.dashedEdge.dashPattern : undefined}
@@ -51,7 +56,6 @@ export const ChartShapes = memo(function ChartShapes({
       ))}
       <Path
         d={basePaths.ferryLanes}
-        fill="none"
         stroke={chartColors.ferryLane}
         strokeWidth={LINE_STYLES.ferryLane.width}
         strokeDasharray={LINE_STYLES.ferryLane.dashPattern}
@@ -59,20 +63,17 @@ export const ChartShapes = memo(function ChartShapes({
       <Path d={basePaths.land} fill={chartColors.land} fillRule="evenodd" />
       <Path
         d={basePaths.cantonBorders}
-        fill="none"
         stroke={chartColors.cantonBorder}
         strokeWidth={LINE_STYLES.cantonBorder.width}
         strokeDasharray={LINE_STYLES.cantonBorder.dashPattern}
       />
       <Path
         d={basePaths.water}
-        fill="none"
         stroke={chartColors.shoreline}
         strokeWidth={LINE_STYLES.shoreline.width}
       />
       <Path
         d={basePaths.widenedCanal}
-        fill="none"
         stroke={chartColors.shoreline}
         strokeWidth={WIDENED_CANAL_WIDTH + 2 * LINE_STYLES.shoreline.width}
       />

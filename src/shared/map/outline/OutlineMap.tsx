@@ -7,6 +7,7 @@ import { useTheme } from '../../design/theme';
 import { projectPosition } from '../camera/mercator';
 import type { Size, Viewport } from '../camera/viewport';
 import type { MapCamera, RendererProps } from '../mapTypes';
+import { getMarkerSize } from '../markers/markerSizes';
 import { ChartCanvas } from './ChartCanvas';
 import { OutlineAnchor } from './OutlineAnchor';
 import { OutlineMarker } from './OutlineMarker';
@@ -27,7 +28,7 @@ export function OutlineMap({ ref, ...props }: OutlineMapProps) {
   const { t } = useTranslation();
   const { chartColors } = useTheme();
   const camera = useAnimatedCamera({
-    initialCamera: props.initialCamera,
+    initialCamera: props.camera,
     padding: props.padding,
     onRest: props.onCameraChange,
     onDrift: props.onCameraDrift,
@@ -74,7 +75,7 @@ export function OutlineMap({ ref, ...props }: OutlineMapProps) {
             key={marker.id}
             camera={camera}
             marker={marker}
-            isSelected={marker.id === selectedMarkerId}
+            size={getMarkerSize(marker.id === selectedMarkerId, props.viewport.zoom)}
             onPress={props.onMarkerPress}
             onDragEnd={props.onMarkerDragEnd}
           />
@@ -89,6 +90,6 @@ export function OutlineMap({ ref, ...props }: OutlineMapProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { position: 'absolute', inset: 0, zIndex: 0, overflow: 'hidden' },
-  overlay: { position: 'absolute', inset: 0, zIndex: 2, pointerEvents: 'none' },
+  map: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -10,7 +10,7 @@ import { radii, shadows, sizes } from '../../design/tokens';
 import { projectPosition, unprojectPoint, type WorldPoint } from '../camera/mercator';
 import { clampToCoverage, toWorldPoint } from '../camera/worldCamera';
 import type { MapMarker, RendererProps } from '../mapTypes';
-import { MARKER_BORDER_WIDTH, MARKER_ICON_RATIO, MARKER_SIZES } from '../markers/markerSizes';
+import { MARKER_BORDER_WIDTH, MARKER_ICON_RATIO } from '../markers/markerSizes';
 import { MARKER_STYLES } from '../markerStyles';
 import { useStableCallback } from '../useStableCallback';
 import { ProjectedView } from './ProjectedView';
@@ -22,7 +22,8 @@ const MIN_DRAG_DISTANCE = 1;
 interface OutlineMarkerProps {
   camera: AnimatedCamera;
   marker: MapMarker;
-  isSelected: boolean;
+  /** The diameter in points. */
+  size: number;
   onPress: RendererProps['onMarkerPress'];
   onDragEnd: RendererProps['onMarkerDragEnd'];
 }
@@ -30,7 +31,7 @@ interface OutlineMarkerProps {
 export const OutlineMarker = memo(function OutlineMarker({
   camera,
   marker,
-  isSelected,
+  size,
   onPress,
   onDragEnd,
 }: OutlineMarkerProps) {
@@ -57,7 +58,6 @@ export const OutlineMarker = memo(function OutlineMarker({
   );
 
   const { icon, tone } = MARKER_STYLES[marker.kind];
-  const size = isSelected ? MARKER_SIZES.selected : MARKER_SIZES.normal;
   const button = (
     <Touchable aria-label={marker.label} onPress={() => onPress(marker.id)} style={styles.button}>
       <View style={[styles.disc, { width: size, height: size, backgroundColor: colors[tone] }]}>
@@ -67,12 +67,7 @@ export const OutlineMarker = memo(function OutlineMarker({
   );
 
   return (
-    <ProjectedView
-      camera={camera}
-      point={point}
-      size={sizes.touchTarget}
-      zIndex={isSelected ? 1 : 0}
-    >
+    <ProjectedView camera={camera} point={point} size={sizes.touchTarget}>
       {marker.isDraggable ? (
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>{button}</View>

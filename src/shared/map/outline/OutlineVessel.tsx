@@ -16,17 +16,18 @@ import { ProjectedView } from './ProjectedView';
 import { toTimingConfig } from './timing';
 import type { AnimatedCamera } from './useAnimatedCamera';
 
-const CONE_SIZE = 2 * HEADING_CONE.length;
+/** The square in which the cone turns. */
+const VESSEL_SIZE = 2 * HEADING_CONE.length;
 
 const HeadingCone = memo(function HeadingCone({ color }: { color: string }) {
   const gradientId = useId();
   const { length, opacity } = HEADING_CONE;
   return (
-    <Svg width={CONE_SIZE} height={CONE_SIZE}>
+    <Svg width={length} height={length}>
       <Defs>
         <RadialGradient
           id={gradientId}
-          cx={length}
+          cx={length / 2}
           cy={length}
           r={length}
           gradientUnits="userSpaceOnUse"
@@ -68,7 +69,7 @@ export function OutlineVessel({ camera, vessel }: OutlineVesselProps) {
 
   const color = vessel.isStale ? chartColors.staleVessel : chartColors.vessel;
   return (
-    <ProjectedView camera={camera} point={point} size={CONE_SIZE}>
+    <ProjectedView camera={camera} point={point} size={VESSEL_SIZE}>
       <GroundCircle
         camera={camera}
         center={vessel.position}
@@ -92,7 +93,7 @@ export function OutlineVessel({ camera, vessel }: OutlineVesselProps) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  cone: { position: 'absolute' },
+  cone: { position: 'absolute', inset: 0, alignItems: 'center' },
   dot: {
     width: MARKER_SIZES.vessel,
     height: MARKER_SIZES.vessel,

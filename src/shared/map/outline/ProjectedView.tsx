@@ -9,18 +9,17 @@ interface ProjectedViewProps {
   camera: AnimatedCamera;
   point: Pick<DerivedValue<WorldPoint>, 'get'>;
   size: number;
-  zIndex?: number;
   children: ReactNode;
 }
 
 /** A square of `size` points that the UI thread keeps centred on `point`. It centres its children. */
-export function ProjectedView({ camera, point, size, zIndex, children }: ProjectedViewProps) {
+export function ProjectedView({ camera, point, size, children }: ProjectedViewProps) {
   const { viewCamera } = camera;
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = toScreenOffset(viewCamera.get(), point.get());
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
-  const layout = { width: size, height: size, margin: -size / 2, zIndex };
+  const layout = { width: size, height: size, margin: -size / 2 };
   return <Animated.View style={[styles.view, layout, positionStyle]}>{children}</Animated.View>;
 }
 

@@ -1,6 +1,7 @@
 import type { Viewport } from '../camera/viewport';
 import type { MapPolygon, MapPolyline } from '../mapTypes';
 import type { Shoreline } from '../shorelineSchema';
+import { createGraticule } from './graticule';
 import { createLinePath, createRingPath } from './svgPath';
 
 /** Below this zoom the canal is narrower than the strokes of its two banks. */
@@ -21,6 +22,7 @@ export function createBasePaths(shoreline: Shoreline, viewport: Viewport) {
     /** The whole viewport with the waters cut out by the even-odd rule. */
     land: `M0 0H${viewport.width}V${viewport.height}H0Z${water}`,
     widenedCanal: viewport.zoom < CANAL_TRUE_WIDTH_ZOOM ? createWaterPath(canals, viewport) : '',
+    graticule: createLinePath(createGraticule(viewport), viewport),
     cantonBorders: createLinePath(shoreline.cantonBorders, viewport),
     ferryLanes: createLinePath(shoreline.ferryLanes, viewport),
   };

@@ -4,7 +4,7 @@ import { projectPosition } from '../camera/mercator';
 import type { Viewport } from '../camera/viewport';
 import { toScreenOffset, type ScreenOffset } from '../camera/worldCamera';
 import type { MapMarker } from '../mapTypes';
-import { MARKER_SIZES } from '../markers/markerSizes';
+import { getMarkerSize } from '../markers/markerSizes';
 import type { Shoreline } from '../shorelineSchema';
 
 type Label = Shoreline['labels'][number];
@@ -19,8 +19,10 @@ export const LABEL_FONTS = {
 /** A generous mean advance of Inter's glyphs, in em. SVG text cannot be measured in advance. */
 const GLYPH_WIDTH_EM = 0.6;
 const LABEL_PADDING = 4;
-/** Distance from a position to the edge of a label that gives way to a marker on it. */
-const LABEL_CLEARANCE = MARKER_SIZES.selected / 2;
+/** The furthest that a label moves to avoid an obstacle, in points. It clears a selected marker. */
+const MAX_LABEL_SHIFT = 36;
+/** Keeps a shifted label from touching its obstacle through rounding. */
+const SHIFT_GAP = 0.5;
 
 /** A rectangle by its centre, in the points of the viewport. */
 export interface Rectangle extends ScreenOffset {
@@ -49,30 +51,42 @@ export function getMarkerRectangle(
   viewport: Viewport,
   selectedMarkerId: string | null,
 ): Rectangle {
-  const size = marker.id === selectedMarkerId ? MARKER_SIZES.selected : MARKER_SIZES.normal;
+  const size = getMarkerSize(marker.id === selectedMarkerId, viewport.zoom);
   return { ...toViewportPoint(marker.position, viewport), width: size, height: size };
 }
 
-/** Returns the rectangles that `label` may take, best first: centred, below, above, right, left. */
-function listCandidates(label: Label, viewport: Viewport): Rectangle[] {
+function getLabelRectangle(label: Label, viewport: Viewport): Rectangle {
   const { fontSize, letterSpacing } = LABEL_FONTS[label.kind];
-  const { x, y } = toViewportPoint(label, viewport);
-  if (x < 0 || y < 0 || x > viewport.width || y > viewport.height) return [];
+  const textWidth = label.name.length * (fontSize * GLYPH_WIDTH_EM + letterSpacing);
+  return {
+    ...toViewportPoint(label, viewport),
+    width: textWidth + 2 * LABEL_PADDING,
+    height: fontSize + 2 * LABEL_PADDING,
+  };
+}
 
-  const width = label.name.length * (fontSize * GLYPH_WIDTH_EM + letterSpacing) + 2 * LABEL_PADDING;
-  const height = fontSize + 2 * LABEL_PADDING;
-  const shiftX = width / 2 + LABEL_CLEARANCE;
-  const shiftY = height / 2 + LABEL_CLEARANCE;
-  const centered = { x, y, width, height };
-  // A shifted water name would lie on land.
-  if (label.kind === 'water') return [centered];
+/** Returns `rectangle` moved to each of the four sides of `obstacle`. */
+function listShifts(rectangle: Rectangle, obstacle: Rectangle): Rectangle[] {
+  const distanceX = (rectangle.width + obstacle.width) / 2 + SHIFT_GAP;
+  const distanceY = (rectangle.height + obstacle.height) / 2 + SHIFT_GAP;
   return [
-    centered,
-    { x, y: y + shiftY, width, height },
-    { x, y: y - shiftY, width, height },
-    { x: x + shiftX, y, width, height },
-    { x: x - shiftX, y, width, height },
+    { ...rectangle, y: obstacle.y + distanceY },
+    { ...rectangle, y: obstacle.y - distanceY },
+    { ...rectangle, x: obstacle.x + distanceX },
+    { ...rectangle, x: obstacle.x - distanceX },
   ];
+}
+
+/** Returns `rectangle` or its nearest shift that overlaps nothing in `occupied`. */
+function findFreeRectangle(rectangle: Rectangle, occupied: Rectangle[]): Rectangle | undefined {
+  const obstacles = occupied.filter((other) => areOverlapping(rectangle, other));
+  if (obstacles.length === 0) return rectangle;
+  const getShift = ({ x, y }: Rectangle) => Math.hypot(x - rectangle.x, y - rectangle.y);
+  return obstacles
+    .flatMap((obstacle) => listShifts(rectangle, obstacle))
+    .filter((candidate) => getShift(candidate) <= MAX_LABEL_SHIFT)
+    .sort((first, second) => getShift(first) - getShift(second))
+    .find((candidate) => !occupied.some((other) => areOverlapping(candidate, other)));
 }
 
 /** Positions `labels` in their order, leaving out each that would overlap another or an obstacle. */
@@ -81,13 +95,14 @@ export function layoutLabels(
   viewport: Viewport,
   obstacles: readonly Rectangle[],
 ): PositionedLabel[] {
+  const { width, height } = viewport;
+  const bounds = { x: width / 2, y: height / 2, width, height };
   const occupied = [...obstacles];
   const positionedLabels: PositionedLabel[] = [];
-  for (const label of labels) {
-    if (viewport.zoom < label.minZoom) continue;
-    const rectangle = listCandidates(label, viewport).find(
-      (candidate) => !occupied.some((other) => areOverlapping(candidate, other)),
-    );
+  for (const label of labels.filter(({ minZoom }) => minZoom <= viewport.zoom)) {
+    const preferredRectangle = getLabelRectangle(label, viewport);
+    if (!areOverlapping(preferredRectangle, bounds)) continue;
+    const rectangle = findFreeRectangle(preferredRectangle, occupied);
     if (!rectangle) continue;
     occupied.push(rectangle);
     positionedLabels.push({ ...rectangle, label });
