@@ -15,6 +15,8 @@ const LAND_CENTER = {
 };
 /** Fills a tablet's screen at the lowest zoom. */
 const LAND_RADIUS_M = 400_000;
+/** The width of the pack's images. Android crops by it when it scales a tile up. */
+const TILE_SIZE_PX = 512;
 
 interface OfflineBaseProps {
   shoreline: Shoreline;
@@ -61,8 +63,9 @@ export const OfflineBase = memo(function OfflineBase({ shoreline, tileOverlay }:
         // iOS keeps showing the old tiles when `urlTemplate` changes.
         key={tileOverlay.urlTemplate}
         urlTemplate={tileOverlay.urlTemplate}
-        minimumZ={tileOverlay.minZoom}
+        // No `minimumZ`: together with `maximumNativeZ`, Android throws for a tile below it.
         maximumNativeZ={tileOverlay.maxZoom}
+        tileSize={TILE_SIZE_PX}
         zIndex={OVERLAY_Z_INDICES.tiles}
       />
     </>
