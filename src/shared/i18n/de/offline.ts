@@ -10,7 +10,7 @@ export const offline: typeof english = {
     notDownloaded: 'Nicht geladen',
     notDownloadedWithSize: 'Nicht geladen · {{size}}',
     checking: 'Grösse wird abgefragt …',
-    installed: '{{size}} · Geladen am {{date}}, {{time}}',
+    installed: '{{size}} · Geladen am\n{{date}}, {{time}}',
     ready: 'Offline bereit',
     updateAvailable: 'Update verfügbar',
     download: 'Herunterladen ({{size}})',

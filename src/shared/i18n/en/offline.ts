@@ -8,7 +8,7 @@ export const offline = {
     notDownloaded: 'Not downloaded',
     notDownloadedWithSize: 'Not downloaded · {{size}}',
     checking: 'Checking the size …',
-    installed: '{{size}} · Updated {{date}}, {{time}}',
+    installed: '{{size}} · Last updated\n{{date}}, {{time}}',
     ready: 'Ready for offline use',
     updateAvailable: 'Update available',
     download: 'Download ({{size}})',
@@ -25,7 +25,7 @@ export const offline = {
   errors: {
     network: 'The connection was lost. Check your reception and try again.',
     server: 'The pack is not available right now. Try again later.',
-    invalid: 'The data arrived damaged. On public Wi-Fi, sign in first and try again.',
+    invalid: 'The data arrived damaged. If your network asks you to sign in, do that and try again.',
     tooLarge: 'The pack is larger than this version of the app accepts. Update the app.',
     storage: 'The pack could not be saved. Free up some storage and try again.',
     deletion: 'The pack could not be deleted. Try again.',
@@ -39,7 +39,7 @@ export const offline = {
     failed: 'The update failed. This edition stays in use.',
     tooLarge: 'The update is too large for this version of the app.',
     storage: 'Free up some storage for the update.',
-    waitsForConnection: 'Updates when you are back online',
+    waitsForConnection: 'Updates once you are online',
     updatesWithApp: 'Updates come with new versions of the app',
   },
   builtIn: {
