@@ -48,7 +48,7 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
     'expo-notifications',
     {
       sounds: ['./assets/sounds/anchor_alarm.wav'],
-      icon: './assets/images/anchor-notification-icon.png',
+      icon: './assets/images/notification-icon.png',
       color: '#0B5C8E',
     },
   ],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { LatLon } from '../../../shared/geo/coordinates';
+import { getBearingDeg, getCompassPoint } from '../../../shared/geo/measure';
 import type { RecordFormat } from '../../../shared/storage/storedRecord';
 
 export const MIN_RADIUS_M = 10;
@@ -77,4 +78,12 @@ export function isGpsLost(watch: AnchorWatch, nowMs: number): boolean {
 
 export function isBoatOutside(watch: AnchorWatch): boolean {
   return watch.lastDistanceM > watch.radiusM;
+}
+
+/** Returns where the boat was last seen from the anchor, in whole metres and as a compass point. */
+export function getBoatOffset(watch: AnchorWatch) {
+  return {
+    distanceM: Math.round(watch.lastDistanceM),
+    compassPoint: getCompassPoint(getBearingDeg(getDropPoint(watch), watch.lastFix)),
+  };
 }

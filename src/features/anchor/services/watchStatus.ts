@@ -2,6 +2,7 @@ import type { Tone } from '../../../shared/design/colors';
 import { MAX_FIX_GAP_MS } from '../../position/core';
 import type { AnchorState } from '../store/anchorState';
 import type { EffectName } from '../store/effects/createEffectRunner';
+import type { AnchorWatch } from './anchorWatch';
 
 export type WatchStatus = 'off' | 'watching' | 'limited' | 'noGps' | 'silenced' | 'alarming';
 
@@ -36,9 +37,14 @@ export function getWatchProblems(state: AnchorState): WatchProblem[] {
   return [...new Set(failedEffects.map((name) => EFFECT_PROBLEMS[name]))];
 }
 
+/** True well before "GPS lost", so that the user can react before the alarm. */
+export function isFixOverdue(watch: AnchorWatch, nowMs: number): boolean {
+  return nowMs - watch.lastReceivedAtMs >= MAX_FIX_GAP_MS;
+}
+
 /** Only a watch that gets fixes and whose effects all succeed is `watching`. */
 export function getWatchStatus({ watch, failedEffects }: AnchorState, nowMs: number): WatchStatus {
   if (watch.state !== 'armed') return watch.state;
   if (failedEffects.length > 0) return 'limited';
-  return nowMs - watch.lastReceivedAtMs >= MAX_FIX_GAP_MS ? 'noGps' : 'watching';
+  return isFixOverdue(watch, nowMs) ? 'noGps' : 'watching';
 }

@@ -30,7 +30,7 @@ export const anchor: typeof english = {
     north: 'N',
     preview: 'Kreis von {{radius}} m um das Boot',
     description:
-      'Das Boot liegt {{distance}} m vom Anker, Richtung {{direction}}. Radius {{radius}} m.',
+      'Das Boot liegt {{distance}} m {{direction}} des Ankers. Radius {{radius}} m.',
   },
   hints: {
     intro:
@@ -39,9 +39,9 @@ export const anchor: typeof english = {
       'Zum Starten braucht es eine aktuelle Position, die auf 50 m genau ist. Geh mit dem Handy unter freien Himmel.',
     smallRadius:
       'Das GPS ist hier nur auf ±{{accuracy}} m genau, Fehlalarme sind wahrscheinlich. Wähle einen grösseren Radius und lass das Handy bei gutem Empfang liegen.',
-    noGps:
-      'Keine brauchbare Position. Ohne GPS ertönt der Alarm in {{seconds}} s. Leg das Handy an einen Ort mit gutem Empfang.',
+    locationOff: 'Die Wache braucht deine Position, aber der Standort ist aus.',
   },
+  noGps: { title: 'Ankerwache ohne Position', message: 'Ohne GPS ertönt der Alarm in {{seconds}} s. Leg das Handy an einen Ort mit gutem Empfang.' },
   moveOffer: {
     title: 'Liegt der Anker wirklich hier?',
     message: 'Ein Kreis um das Boot löst beim Schwojen Fehlalarme aus.',
@@ -52,6 +52,7 @@ export const anchor: typeof english = {
     distance: 'Distanz vom Boot',
     bearing: 'Peilung',
     radiusGrows: 'Der Radius wächst auf {{radius}} m, damit das Boot im Kreis bleibt.',
+    stillWatching: 'Die Wache läuft währenddessen weiter.',
     save: 'Anker hier setzen',
   },
   disarmQuestion: {
@@ -134,11 +135,13 @@ export const anchor: typeof english = {
   },
   alarmTitles: { drag: 'Anker hält nicht', gpsLost: 'GPS verloren', test: 'Probealarm' },
   alert: {
-    outside: 'Das Boot liegt {{distance}} m vom Anker, Richtung {{direction}}.',
+    outside: 'Das Boot liegt {{distance}} m {{direction}} des Ankers.',
     backInside: 'Das Boot hat den Kreis verlassen und ist wieder drin.',
     noPosition: 'Seit {{duration}} keine brauchbare Position. Prüfe, wo das Boot liegt.',
     gpsBack: 'Das GPS ist zurück. Prüfe, wo das Boot liegt.',
-    test: 'So tönt der Alarm. Würde er dich von dort wecken, wo das Handy liegt?',
+    test: 'Ton, Vibration und eine Mitteilung',
+ testQuestion: 'Würde dich das wecken?',
+ testAdvice: 'Leg das Handy dorthin, wo es heute Nacht liegt, sperre es und hör von der Koje aus zu.',
     stopTest: 'Test beenden',
     countdown: 'Ertönt wieder in {{seconds}} s',
     hide: 'Zurück zur App',
@@ -147,8 +150,7 @@ export const anchor: typeof english = {
     title: 'Vor dem Schlafen',
     summaryFailed: 'Noch zu erledigen: {{names}}',
     summary: 'Prüfe, ob dich der Alarm erreicht',
-    passed: 'In Ordnung: {{names}}',
-    statuses: { failed: 'Zu erledigen', unknown: 'Selbst prüfen' },
+    statuses: { passed: 'In Ordnung', failed: 'Zu erledigen', unknown: 'Selbst prüfen' },
     unavailable:
       'Die Einstellungen des Handys liessen sich nicht lesen oder öffnen. Prüfe sie selbst.',
     limit:

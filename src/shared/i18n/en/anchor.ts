@@ -35,9 +35,9 @@ export const anchor = {
       'Arming needs a current position that is accurate to 50 m. Take the phone where it can see the sky.',
     smallRadius:
       'GPS is accurate to only ±{{accuracy}} m here, so false alarms are likely. Choose a larger radius, and leave the phone where reception is good.',
-    noGps:
-      'No usable position. The alarm sounds in {{seconds}} s unless GPS returns. Put the phone where reception is good.',
+    locationOff: 'The guard needs your position, and location is off.',
   },
+  noGps: { title: 'Anchor Guard has no position', message: 'Alarm in {{seconds}} s unless GPS returns. Put the phone where reception is good.' },
   moveOffer: {
     title: 'Is the anchor really here?',
     message: 'A circle around the boat gives false alarms when the boat swings.',
@@ -48,6 +48,7 @@ export const anchor = {
     distance: 'Distance from the boat',
     bearing: 'Bearing',
     radiusGrows: 'The radius grows to {{radius}} m, so that the boat stays inside.',
+    stillWatching: 'The watch goes on while you do this.',
     save: 'Set anchor here',
   },
   disarmQuestion: {
@@ -133,17 +134,18 @@ export const anchor = {
     backInside: 'The boat left the circle and is back inside.',
     noPosition: 'No usable position for {{duration}}. Check where the boat is.',
     gpsBack: 'GPS is back. Check where the boat is.',
-    test: 'This is how the alarm sounds. Would it wake you from where the phone lies?',
+    test: 'Sound, vibration and a notification',
+ testQuestion: 'Would this wake you?',
+ testAdvice: 'Put the phone where it will lie tonight, lock it, and listen from your berth.',
     stopTest: 'Stop test',
     countdown: 'Sounds again in {{seconds}} s',
     hide: 'Back to the app',
   },
   readiness: {
     title: 'Before you sleep',
-    summaryFailed: 'Needs your attention: {{names}}',
+    summaryFailed: 'To do: {{names}}',
     summary: 'Check that the alarm can reach you',
-    passed: 'In order: {{names}}',
-    statuses: { failed: 'To do', unknown: 'Check yourself' },
+    statuses: { passed: 'In order', failed: 'To do', unknown: 'Check yourself' },
     unavailable: 'The phone’s settings could not be read or opened. Check them yourself.',
     limit:
       'If the phone stops Seelotse, a notification is the only alarm. An iPhone in silent mode does not sound it.',

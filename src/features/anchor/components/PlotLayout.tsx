@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollContent } from '../../../shared/components/ScrollContent';
+import { sizes, spacing } from '../../../shared/design/tokens';
+import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
+
+const HEADER_HEIGHT = 56;
+const MAX_PLOT_SIZE = 640;
+const MIN_STACKED_PLOT_SIZE = 170;
+/** Header, figures, slider, secondary actions and footer, which share a phone's height with the plot. */
+const STACKED_CONTROLS_HEIGHT = 470;
+
+interface PlotLayoutProps {
+  renderPlot: (size: number) => ReactNode;
+  /** Stays visible below the scrolling controls. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Puts the plot above the controls on a phone, and beside them in a wide window. */
+export function PlotLayout({ renderPlot, footer, children }: PlotLayoutProps) {
+  const isWide = useIsWideLayout();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = window.width - insets.left - insets.right - 2 * spacing.lg;
+  const height = window.height - insets.top - insets.bottom;
+  const plotSize = isWide
+    ? Math.min(width - sizes.sidePanelWidth, height - HEADER_HEIGHT - spacing.lg, MAX_PLOT_SIZE)
+    : Math.min(width, Math.max(MIN_STACKED_PLOT_SIZE, height - STACKED_CONTROLS_HEIGHT));
+
+  return (
+    <View style={styles.columns}>
+      {isWide && <View style={styles.plotColumn}>{renderPlot(plotSize)}</View>}
+      <View style={isWide ? styles.sideColumn : styles.onlyColumn}>
+        <ScrollContent>
+          {!isWide && renderPlot(plotSize)}
+          {children}
+        </ScrollContent>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  plotColumn: { flex: 1, justifyContent: 'center', paddingBottom: spacing.lg },
+  sideColumn: { width: sizes.sidePanelWidth },
+  onlyColumn: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
