@@ -15,7 +15,13 @@ export function AlertOverlay({ label, onBack, children }: AlertOverlayProps) {
   useEffect(() => Keyboard.dismiss(), []);
 
   const content = (
-    <View role="alertdialog" aria-modal aria-label={label} testID="anchor-alert" style={styles.fill}>
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={label}
+      testID="anchor-alert"
+      style={styles.fill}
+    >
       {children}
     </View>
   );

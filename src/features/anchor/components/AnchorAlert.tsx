@@ -29,7 +29,9 @@ export function AnchorAlert() {
           icon="volume-high"
           title={t('anchor.alarmTitles.test')}
           message={t('anchor.alert.test')}
-          footer={<AlertButton tone="primary" label={t('anchor.alert.stopTest')} onPress={stopTest} />}
+          footer={
+            <AlertButton tone="primary" label={t('anchor.alert.stopTest')} onPress={stopTest} />
+          }
         >
           <AlertProblems />
           <EmptyState

@@ -29,7 +29,10 @@ export function ReadinessPanel({ onClose }: ReadinessPanelProps) {
       </ScrollContent>
       <View style={styles.footer}>
         <ButtonRow
-          buttons={[testAlarmButton, { label: t('common.done'), variant: 'filled', onPress: onClose }]}
+          buttons={[
+            testAlarmButton,
+            { label: t('common.done'), variant: 'filled', onPress: onClose },
+          ]}
         />
       </View>
     </>

@@ -35,7 +35,18 @@ interface SwingPlotProps {
 }
 
 export function SwingPlot(props: SwingPlotProps) {
-  const { size, center, rangeM, anchor, radiusM, boat, track = NO_TRACK, tone, label, drag } = props;
+  const {
+    size,
+    center,
+    rangeM,
+    anchor,
+    radiusM,
+    boat,
+    track = NO_TRACK,
+    tone,
+    label,
+    drag,
+  } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const pointsPerM = (size / 2 - MARGIN) / rangeM;
@@ -72,7 +83,14 @@ export function SwingPlot(props: SwingPlotProps) {
             strokeOpacity={0.2}
           />
         ))}
-        <Circle cx={x} cy={y} r={circleRadius} fill="none" stroke={colors[tone]} strokeWidth={2.5} />
+        <Circle
+          cx={x}
+          cy={y}
+          r={circleRadius}
+          fill="none"
+          stroke={colors[tone]}
+          strokeWidth={2.5}
+        />
         {track.length > 1 && (
           <Polyline
             points={trackPoints}

@@ -37,7 +37,11 @@ export function WatchPanel(props: WatchPanelProps) {
   const [previewRadiusM, setPreviewRadiusM] = useState<number | null>(null);
   const [isConfirmingDisarm, setIsConfirmingDisarm] = useState(false);
   const radiusM = previewRadiusM ?? watchRadiusM;
-  const moveButton = { label: t('anchor.moveAnchor'), icon: 'cursor-move', onPress: onMove } as const;
+  const moveButton = {
+    label: t('anchor.moveAnchor'),
+    icon: 'cursor-move',
+    onPress: onMove,
+  } as const;
 
   function commitRadius(newRadiusM: number) {
     const { watch, changeCircle } = store.getState();

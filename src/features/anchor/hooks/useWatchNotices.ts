@@ -45,7 +45,9 @@ export function useWatchNotices(): WatchNotice[] {
       tone: 'danger',
       icon: 'volume-off',
       title: t(`anchor.alarmTitles.${watch.alarmCause}`),
-      message: t('anchor.alert.countdown', { seconds: getRemainingS(watch.silencedUntilMs, nowMs) }),
+      message: t('anchor.alert.countdown', {
+        seconds: getRemainingS(watch.silencedUntilMs, nowMs),
+      }),
     });
   }
   if (watch.state === 'armed' && isFixOverdue(watch, nowMs)) {

@@ -82,7 +82,9 @@ export function AnchorGuardScreen() {
   return (
     <Screen isFullWidth title={t('anchor.title')} headerAction={<StatusBadge />}>
       {renderPanel()}
-      {refusal && <RefusalDialog refusal={refusal} onRetry={armWithRadius} onClose={clearRefusal} />}
+      {refusal && (
+        <RefusalDialog refusal={refusal} onRetry={armWithRadius} onClose={clearRefusal} />
+      )}
     </Screen>
   );
 }

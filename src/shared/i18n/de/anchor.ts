@@ -29,8 +29,7 @@ export const anchor: typeof english = {
   plot: {
     north: 'N',
     preview: 'Kreis von {{radius}} m um das Boot',
-    description:
-      'Das Boot liegt {{distance}} m {{direction}} des Ankers. Radius {{radius}} m.',
+    description: 'Das Boot liegt {{distance}} m {{direction}} des Ankers. Radius {{radius}} m.',
   },
   hints: {
     intro:
@@ -41,7 +40,11 @@ export const anchor: typeof english = {
       'Das GPS ist hier nur auf ±{{accuracy}} m genau, Fehlalarme sind wahrscheinlich. Wähle einen grösseren Radius und lass das Handy bei gutem Empfang liegen.',
     locationOff: 'Die Wache braucht deine Position, aber der Standort ist aus.',
   },
-  noGps: { title: 'Ankerwache ohne Position', message: 'Ohne GPS ertönt der Alarm in {{seconds}} s. Leg das Handy an einen Ort mit gutem Empfang.' },
+  noGps: {
+    title: 'Ankerwache ohne Position',
+    message:
+      'Ohne GPS ertönt der Alarm in {{seconds}} s. Leg das Handy an einen Ort mit gutem Empfang.',
+  },
   moveOffer: {
     title: 'Liegt der Anker wirklich hier?',
     message: 'Ein Kreis um das Boot löst beim Schwojen Fehlalarme aus.',
@@ -140,8 +143,9 @@ export const anchor: typeof english = {
     noPosition: 'Seit {{duration}} keine brauchbare Position. Prüfe, wo das Boot liegt.',
     gpsBack: 'Das GPS ist zurück. Prüfe, wo das Boot liegt.',
     test: 'Ton, Vibration und eine Mitteilung',
- testQuestion: 'Würde dich das wecken?',
- testAdvice: 'Leg das Handy dorthin, wo es heute Nacht liegt, sperre es und hör von der Koje aus zu.',
+    testQuestion: 'Würde dich das wecken?',
+    testAdvice:
+      'Leg das Handy dorthin, wo es heute Nacht liegt, sperre es und hör von der Koje aus zu.',
     stopTest: 'Test beenden',
     countdown: 'Ertönt wieder in {{seconds}} s',
     hide: 'Zurück zur App',

@@ -37,7 +37,10 @@ export const anchor = {
       'GPS is accurate to only ±{{accuracy}} m here, so false alarms are likely. Choose a larger radius, and leave the phone where reception is good.',
     locationOff: 'The guard needs your position, and location is off.',
   },
-  noGps: { title: 'Anchor Guard has no position', message: 'Alarm in {{seconds}} s unless GPS returns. Put the phone where reception is good.' },
+  noGps: {
+    title: 'Anchor Guard has no position',
+    message: 'Alarm in {{seconds}} s unless GPS returns. Put the phone where reception is good.',
+  },
   moveOffer: {
     title: 'Is the anchor really here?',
     message: 'A circle around the boat gives false alarms when the boat swings.',
@@ -135,8 +138,8 @@ export const anchor = {
     noPosition: 'No usable position for {{duration}}. Check where the boat is.',
     gpsBack: 'GPS is back. Check where the boat is.',
     test: 'Sound, vibration and a notification',
- testQuestion: 'Would this wake you?',
- testAdvice: 'Put the phone where it will lie tonight, lock it, and listen from your berth.',
+    testQuestion: 'Would this wake you?',
+    testAdvice: 'Put the phone where it will lie tonight, lock it, and listen from your berth.',
     stopTest: 'Stop test',
     countdown: 'Sounds again in {{seconds}} s',
     hide: 'Back to the app',
