@@ -14,7 +14,8 @@ captureScreens('ships', async ({ page, t, open, capture }) => {
       .click();
   }
   async function closeStation() {
-    if (!isWideLayout) await page.getByRole('button', { name: t('common.back') }).click();
+    if (!isWideLayout)
+      await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   }
 
   await open({ time: '2027-01-11T09:41:00+01:00' });

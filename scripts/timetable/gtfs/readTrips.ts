@@ -148,6 +148,11 @@ export async function readTrips(feed: Feed, operators: readonly Operator[]): Pro
       throw new Error(`stop_times.txt has fewer than 2 rows for trip "${tripId}"`);
     }
 
+    const timesS = stopTimes.flatMap((row) => [row.arrival_time, row.departure_time]);
+    if (timesS.some((timeS, timeIndex) => timeS < (timesS[timeIndex - 1] ?? 0))) {
+      throw new Error(`stop_times.txt: the times of trip "${tripId}" run backwards`);
+    }
+
     const frequencies = frequencyRows.filter((row) => row.trip_id === tripId);
     return {
       operatorId,

@@ -1,2 +1,1 @@
 export * from './services/serviceCalendar';
-export * from './services/stationSchedule';

@@ -9,7 +9,7 @@ import { useGaugesStore } from '../hooks/useGaugesStore';
 export function RefreshButton() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isLoading = useGaugesStore((state) => state.status === 'loading');
+  const isLoading = useGaugesStore((state) => state.isLoading);
   const refresh = useGaugesStore((state) => state.refresh);
   if (isLoading) {
     return (

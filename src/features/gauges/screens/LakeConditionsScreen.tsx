@@ -25,7 +25,7 @@ export function LakeConditionsScreen() {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const nowMs = useNow(millisecondsInMinute);
-  const { cache, status, refresh, refreshIfDue } = useGaugesStore((state) => state);
+  const { cache, isLoading, hasFailed, refresh, refreshIfDue } = useGaugesStore((state) => state);
   const [isPulling, setIsPulling] = useState(false);
 
   // Runs on focus and then once a minute, as `nowMs` advances.
@@ -48,7 +48,7 @@ export function LakeConditionsScreen() {
           {!isOnline && (
             <Notice tone="neutral" icon="cloud-off-outline" message={t('gauges.offline.cached')} />
           )}
-          {isOnline && status === 'failed' && (
+          {isOnline && hasFailed && (
             <Notice
               tone="warning"
               icon="alert-outline"
@@ -69,7 +69,7 @@ export function LakeConditionsScreen() {
         />
       );
     }
-    if (status === 'idle' || status === 'loading') return <LoadingCards />;
+    if (isLoading || !hasFailed) return <LoadingCards />;
     return (
       <>
         <EmptyState

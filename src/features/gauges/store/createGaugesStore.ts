@@ -19,8 +19,9 @@ const BURST_WINDOW_MS = millisecondsInMinute;
 
 export interface GaugesState {
   cache: GaugeCache;
-  /** `idle` before the first request, then the state of the latest one for current values. */
-  status: 'idle' | 'loading' | 'succeeded' | 'failed';
+  isLoading: boolean;
+  /** True when the last finished request brought no current value. */
+  hasFailed: boolean;
   isHistoryLoading: boolean;
   /** Loads the cache, then keeps it fresh on each return to the foreground or online. */
   start: () => Promise<void>;
@@ -59,12 +60,14 @@ export function createGaugesStore({ services }: GaugesDependencies): StoreApi<Ga
     }
 
     async function loadCurrentValues() {
-      set({ status: 'loading' });
+      set({ isLoading: true });
       const gauges = await gaugeSource.fetch().catch(() => []);
-      if (gauges.length === 0) return set({ status: 'failed' });
-      succeededAtMs = clock.getTimeMs();
-      saveCache(mergeGauges(get().cache, gauges));
-      set({ status: 'succeeded' });
+      const hasValues = gauges.some(({ levelM, tempC }) => levelM !== null || tempC !== null);
+      if (hasValues) {
+        succeededAtMs = clock.getTimeMs();
+        saveCache(mergeGauges(get().cache, gauges));
+      }
+      set({ isLoading: false, hasFailed: !hasValues });
     }
 
     async function loadHistory() {
@@ -78,7 +81,8 @@ export function createGaugesStore({ services }: GaugesDependencies): StoreApi<Ga
 
     return {
       cache: {},
-      status: 'idle',
+      isLoading: false,
+      hasFailed: false,
       isHistoryLoading: false,
 
       async start() {

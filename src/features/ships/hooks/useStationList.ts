@@ -1,23 +1,21 @@
 import { useMemo } from 'react';
-import { sortByDistance, type ItemWithDistance } from '../../../shared/geo/measure';
-import { createSearchEntries, searchEntries } from '../../../shared/text/search';
-import { useContentStore } from '../../content';
-import type { ShipStation } from '../../content/core';
 import { useCoarsePosition } from '../../position';
+import {
+  createStationEntries,
+  filterStations,
+  type StationFilter,
+  type StationRow,
+} from '../services/stationList';
+import type { SwissNow } from '../services/stationSchedule';
+import { useStationSchedules } from './useStationSchedules';
 
-/** Returns the stations that match `query`: nearest first, or by name without a position. */
-export function useStationList(query: string): ItemWithDistance<ShipStation>[] {
-  const stations = useContentStore((state) => state.bundle.shipStations);
+/** The order is fixed once per visit, so that rows do not move under the user's finger. */
+export function useStationList(filter: StationFilter, now: SwissNow): StationRow[] {
+  const schedules = useStationSchedules();
   const origin = useCoarsePosition(Infinity);
   const entries = useMemo(
-    () =>
-      createSearchEntries(stations, ({ name }) => name).sort((first, second) =>
-        first.normalizedText < second.normalizedText ? -1 : 1,
-      ),
-    [stations],
+    () => createStationEntries(schedules.values(), origin),
+    [schedules, origin],
   );
-  return useMemo(
-    () => sortByDistance(searchEntries(entries, query), origin),
-    [entries, query, origin],
-  );
+  return useMemo(() => filterStations(entries, filter, now), [entries, filter, now]);
 }

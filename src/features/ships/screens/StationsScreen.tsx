@@ -1,10 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Screen } from '../../../shared/components/Screen';
 import { contentStyles } from '../../../shared/components/ScrollContent';
-import { SearchField } from '../../../shared/components/SearchField';
 import { SplitView } from '../../../shared/components/SplitView';
 import { spacing } from '../../../shared/design/tokens';
 import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
@@ -12,10 +11,11 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useContentStore } from '../../content';
 import { ProvisionalNotice } from '../components/ProvisionalNotice';
 import { StationCard } from '../components/StationCard';
+import { StationFilterBar } from '../components/StationFilterBar';
 import { StationPane } from '../components/StationPane';
 import { useStationList } from '../hooks/useStationList';
-import { useStationSchedules } from '../hooks/useStationSchedules';
 import { useSwissNow } from '../hooks/useSwissNow';
+import { EMPTY_FILTER } from '../services/stationList';
 import { hasProvisionalTimes } from '../services/stationSchedule';
 
 export function StationsScreen() {
@@ -23,13 +23,12 @@ export function StationsScreen() {
   const navigation = useAppNavigation();
   const isWideLayout = useIsWideLayout();
   const now = useSwissNow();
-  const schedules = useStationSchedules();
   const isProvisional = useContentStore((state) => hasProvisionalTimes(state.bundle, now.today));
-  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const rows = useStationList(query);
-  const shownRow = rows.find(({ item }) => item.id === selectedId) ?? rows[0];
-  const shownSchedule = isWideLayout && shownRow ? schedules.get(shownRow.item.id) : undefined;
+  const rows = useStationList(filter, now);
+  const shownRow = rows.find(({ schedule }) => schedule.station.id === selectedId) ?? rows[0];
+  const shownSchedule = isWideLayout ? shownRow?.schedule : undefined;
 
   const openStation = useCallback(
     (stationId: string) => {
@@ -41,12 +40,10 @@ export function StationsScreen() {
 
   const list = (
     <>
-      <View style={styles.search}>
-        <SearchField label={t('ships.search')} value={query} onChangeText={setQuery} />
-      </View>
+      <StationFilterBar filter={filter} onChange={setFilter} />
       <FlatList
         data={rows}
-        keyExtractor={({ item }) => item.id}
+        keyExtractor={({ schedule }) => schedule.station.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[contentStyles.container, styles.list]}
@@ -59,20 +56,18 @@ export function StationsScreen() {
             tone="ship"
             title={t('ships.noMatch.title')}
             message={t('ships.noMatch.message')}
+            action={{ label: t('ships.noMatch.action'), onPress: () => setFilter(EMPTY_FILTER) }}
           />
         }
-        renderItem={({ item: { item: station, distanceM } }) => {
-          const schedule = schedules.get(station.id);
-          return schedule ? (
-            <StationCard
-              schedule={schedule}
-              distanceM={distanceM}
-              now={now}
-              isSelected={schedule === shownSchedule}
-              onPress={openStation}
-            />
-          ) : null;
-        }}
+        renderItem={({ item: { schedule, distanceM } }) => (
+          <StationCard
+            schedule={schedule}
+            distanceM={distanceM}
+            now={now}
+            isSelected={schedule === shownSchedule}
+            onPress={openStation}
+          />
+        )}
       />
     </>
   );
@@ -85,6 +80,5 @@ export function StationsScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   list: { gap: spacing.sm },
 });

@@ -101,6 +101,12 @@ export function findNextDeparture(schedule: StationSchedule, now: SwissNow): Dat
   return null;
 }
 
+export function hasDepartureLeftToday(schedule: StationSchedule, now: SwissNow): boolean {
+  return schedule.departures.some(
+    (departure) => departure.time >= now.time && isRunningOn(departure, now.today),
+  );
+}
+
 /** Returns the first date in the year after `date` that has a known departure. */
 export function findNextServiceDate(schedule: StationSchedule, date: string): string | null {
   const candidates = schedule.departures.filter(({ seasonTo }) => seasonTo > date);

@@ -10,7 +10,7 @@ export const gauges: typeof english = {
   temperature: {
     title: 'Wassertemperatur',
     station: 'Linth bei Weesen',
-    explanation: 'Abfluss des Walensees, nicht Zürichsee',
+    explanation: 'Abfluss des Walensees,\nnicht Zürichsee',
   },
   waterPolice: {
     title: 'Temperatur des Zürichsees',

@@ -3,9 +3,11 @@ import type { ships as english } from '../en/ships';
 export const ships: typeof english = {
   title: 'Schiffstationen',
   search: 'Station suchen',
+  runningToday: 'Fährt heute noch',
   noMatch: {
     title: 'Keine Station gefunden',
-    message: 'Prüfe die Schreibweise oder suche nach dem Ortsnamen.',
+    message: 'Prüfe die Schreibweise oder sieh dir alle Stationen an.',
+    action: 'Alle Stationen zeigen',
   },
   removedStation: 'Diese Station steht nicht mehr im Fahrplan',
   today: 'Heute',

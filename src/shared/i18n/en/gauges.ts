@@ -8,7 +8,7 @@ export const gauges = {
   temperature: {
     title: 'Water temperature',
     station: 'Linth at Weesen',
-    explanation: 'Outflow of Lake Walen, not Lake Zurich',
+    explanation: 'Outflow of Lake Walen,\nnot Lake Zurich',
   },
   waterPolice: {
     title: 'Temperature of Lake Zurich',

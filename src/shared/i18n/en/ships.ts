@@ -1,9 +1,11 @@
 export const ships = {
   title: 'Ship Stations',
   search: 'Search stations',
+  runningToday: 'Still running today',
   noMatch: {
     title: 'No station found',
-    message: 'Check the spelling, or try the name of the village.',
+    message: 'Check the spelling, or look at all stations.',
+    action: 'Show all stations',
   },
   removedStation: 'This station is no longer in the timetable',
   today: 'Today',
