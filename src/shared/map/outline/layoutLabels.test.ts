@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import {
+  createMarker,
+  createPhoneViewport,
+  createRangeArbitrary,
+} from '../../../../test/map/mapFixtures';
+import { loadShippedContent } from '../../../loadShippedContent';
+import { areOverlapping, getMarkerRectangle, layoutLabels } from './layoutLabels';
+
+const { shoreline, bundle } = loadShippedContent();
+const TOWN = { name: 'Town', kind: 'town', lat: 47.22, lon: 8.79, minZoom: 12 } as const;
+const VIEWPORT = createPhoneViewport({ center: TOWN, zoom: 13 });
+
+describe('layoutLabels', () => {
+  it('overlaps no shipped label with another or with a marker', () => {
+    const markers = bundle.shipStations.map((station) => createMarker(station.id, station));
+    const cameraArbitrary = fc.record({
+      center: fc.constantFrom(...shoreline.labels),
+      zoom: createRangeArbitrary(8.5, 15),
+    });
+    fc.assert(
+      fc.property(cameraArbitrary, (camera) => {
+        const viewport = createPhoneViewport(camera);
+        const obstacles = markers.map((marker) => getMarkerRectangle(marker, viewport, null));
+        const labels = layoutLabels(shoreline.labels, viewport, obstacles);
+
+        return labels.every((label, index) =>
+          [...obstacles, ...labels.slice(0, index)].every((other) => !areOverlapping(label, other)),
+        );
+      }),
+    );
+  });
+
+  it('leaves out a label below its minimum zoom', () => {
+    expect(layoutLabels([TOWN], { ...VIEWPORT, zoom: 11.9 }, [])).toEqual([]);
+  });
+
+  it('moves a label beneath a selected marker on its position', () => {
+    const obstacle = getMarkerRectangle(createMarker('a', TOWN), VIEWPORT, 'a');
+
+    const [label] = layoutLabels([TOWN], VIEWPORT, [obstacle]);
+
+    expect(label.y - label.height / 2).toBeCloseTo(obstacle.y + obstacle.height / 2 + 0.5);
+  });
+
+  it('drops the least important label when there is no room', () => {
+    const labels = ['Town A', 'Town B', 'Town C', 'Town D'].map((name) => ({ ...TOWN, name }));
+
+    const names = layoutLabels(labels, VIEWPORT, []).map(({ label }) => label.name);
+
+    expect(names).toEqual(['Town A', 'Town B', 'Town C']);
+  });
+});
