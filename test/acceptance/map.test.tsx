@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MapControls } from '../../src/features/map/components/MapControls';
 import { getDestination } from '../../src/shared/geo/measure';
 import { createFakeServices } from '../fakes/fakeServices';
 import { OPEN_WATER } from '../fakes/fixes';
@@ -133,6 +134,23 @@ describe('follow mode', () => {
     expect(screen.getByText('You are outside this chart')).toBeOnTheScreen();
     expect(services.map.cameraMoves).toEqual([]);
   });
+});
+
+it('re-renders neither the screen nor its zones and markers for 60 fixes', async () => {
+  const { services, sendFixes } = await renderApp();
+  await sendFixes(1, { speedMps: 2 });
+  const { polygons, polylines, markers } = services.map.getProps();
+  const controlsProps = screen.UNSAFE_getByType(MapControls).props;
+
+  for (let fixIndex = 1; fixIndex <= 60; fixIndex++) {
+    await sendFixes(1, { ...getDestination(OPEN_WATER, fixIndex * 2, 90), speedMps: 2 });
+  }
+
+  // React creates a new props object for MapControls whenever MapScreen renders.
+  expect(screen.UNSAFE_getByType(MapControls).props).toBe(controlsProps);
+  expect(services.map.getProps().polygons).toBe(polygons);
+  expect(services.map.getProps().polylines).toBe(polylines);
+  expect(services.map.getProps().markers).toBe(markers);
 });
 
 it('hides the ports when their layer is switched off', async () => {

@@ -37,7 +37,7 @@ export function MapControls({ isFollowing, onCentre, onZoomBy, onShowLayers }: M
         />
         <IconButton
           variant="floating"
-          icon="map-marker-star-outline"
+          icon="map-marker-star"
           tone="point"
           label={t('map.controls.myPoints')}
           onPress={() => navigation.navigate('MyPoints')}

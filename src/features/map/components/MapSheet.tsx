@@ -1,6 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,23 +28,18 @@ interface MapSheetProps {
 
 /** A bottom sheet on phones and a side panel in the wide layout. The map stays usable. */
 export function MapSheet({ onClose, children }: MapSheetProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   useBackHandler(useIsFocused(), onClose);
 
-  const closeButton = (
-    <View style={styles.closeButton}>
-      <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
-    </View>
-  );
+  const renderHandle = useCallback(() => <SheetHeader hasGrip onClose={onClose} />, [onClose]);
 
   if (isWideLayout) {
     return (
       <View style={[styles.panelArea, { top: insets.top, right: insets.right }]}>
         <View style={[styles.surface, styles.panel]}>
-          <View style={styles.header}>{closeButton}</View>
+          <SheetHeader hasGrip={false} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
         </View>
       </View>
@@ -56,13 +54,8 @@ export function MapSheet({ onClose, children }: MapSheetProps) {
       topInset={insets.top + SPEED_BAR_CLEARANCE}
       enablePanDownToClose
       onClose={onClose}
-      backgroundComponent={({ style }) => <View style={[style, styles.sheetSurface]} />}
-      handleComponent={() => (
-        <View style={styles.header}>
-          <View style={styles.grip} />
-          {closeButton}
-        </View>
-      )}
+      backgroundComponent={SheetBackground}
+      handleComponent={renderHandle}
     >
       <BottomSheetScrollView contentContainerStyle={styles.content}>
         {children}
@@ -71,11 +64,33 @@ export function MapSheet({ onClose, children }: MapSheetProps) {
   );
 }
 
+interface SheetHeaderProps {
+  hasGrip: boolean;
+  onClose: () => void;
+}
+
+function SheetHeader({ hasGrip, onClose }: SheetHeaderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      {hasGrip && <View style={styles.grip} />}
+      <View style={styles.closeButton}>
+        <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
+      </View>
+    </View>
+  );
+}
+
+/** The library's own background carries an untranslated label for screen readers. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.surface, styles.sheet]} />;
+}
+
 const useStyles = createStyleHook((colors) => ({
   surface: { backgroundColor: colors.background, boxShadow: shadows.floating },
-  sheetSurface: {
-    backgroundColor: colors.background,
-    boxShadow: shadows.floating,
+  sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     pointerEvents: 'none',

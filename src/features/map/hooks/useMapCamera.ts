@@ -8,7 +8,7 @@ import { useFollowMode } from './useFollowMode';
 export const OVERVIEW_CAMERA: MapCamera = { center: { lat: 47.275, lon: 8.7 }, zoom: 10.3 };
 
 /** Close enough to tell the inner shore zone from the outer one. */
-const DETAIL_ZOOM = 13.5;
+const DETAIL_ZOOM = 14;
 
 /**
  * Steers the camera. It follows the boat until the user pans or another screen sends a `focus`.
