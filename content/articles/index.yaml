@@ -51,7 +51,7 @@
       - LS 747.4 § 4; SRSZ 784.311 § 5
   en:
     title: Anchoring
-    summary: Distances, time limits and the anchor light
+    summary: Where, how long, which light
     sources:
       - Inland Navigation Ordinance (BSV, SR 747.201.1) as of 1 January 2022, art. 18–34, 59
       - Intercantonal agreement on navigation on Lake Zurich and Lake Walen (LS 747.2) of 4 October 1979, art. 10, 12
@@ -70,7 +70,7 @@
       - Schifffahrtsverordnung ZH (LS 747.11), Stand 1.1.2018, § 28–30
       - Verordnung über die Schifffahrt auf dem Linthkanal (GL VII D/41/4), Stand 1.6.2022
   en:
-    title: Wakeboarding and water-skiing
+    title: Wakeboard and water-ski
     summary: Hours, bans and the observer
     sources:
       - Inland Navigation Ordinance (BSV, SR 747.201.1) as of 1 January 2022, art. 2, 54

@@ -1,11 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'yaml';
 import { z } from 'zod';
-import {
-  infoArticleSchema,
-  listImageKeys,
-  type InfoArticle,
-} from '../../src/features/content/core';
+import { listImageKeys } from '../../src/features/articles/core';
+import { infoArticleSchema, type InfoArticle } from '../../src/features/content/core';
 import type { Language } from '../../src/shared/i18n/language';
 import { parseWithSchema } from '../shared/parseWithSchema';
 
@@ -27,8 +24,10 @@ const indexSchema = z.array(
   }),
 );
 
+/** Joins each number to its unit with a no-break space, so that "150 m" never splits at a line end. */
 function readBody(articleId: string, language: Language): string {
-  return readFileSync(`content/articles/${language}/${articleId}.md`, 'utf8');
+  const markdown = readFileSync(`content/articles/${language}/${articleId}.md`, 'utf8');
+  return markdown.replace(/(\d) (m|cm|km|kn|kW|N)\b/g, '$1\u00a0$2');
 }
 
 export function loadArticles(): InfoArticle[] {

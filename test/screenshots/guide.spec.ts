@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import bundle from '../../assets/content/bundle.json';
+import { sizes } from '../../src/shared/design/tokens';
 import { selectRoute, setConditions } from '../e2e/fixtures';
 import { captureScreens } from './captureScreens';
 
@@ -7,7 +8,7 @@ const ARTICLE_IDS = ['shore-zones', 'fines', 'priority', 'meeting', 'signs', 'li
 
 /** A phone stacks the detail on the list; the wide layout shows both. */
 async function returnToList(page: Page, backLabel: string) {
-  const isStacked = (page.viewportSize()?.width ?? 0) < 720;
+  const isStacked = (page.viewportSize()?.width ?? 0) < sizes.wideLayoutWidth;
   if (isStacked) await page.getByRole('button', { name: backLabel }).click();
 }
 

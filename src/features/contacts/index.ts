@@ -1,4 +1,5 @@
 export { ContactActionList } from './components/ContactActionList';
+export { EmergencyButton } from './components/EmergencyButton';
 export { EmergencyNumbers } from './components/EmergencyNumbers';
 export { LinkFailureDialog } from './components/LinkFailureDialog';
 export { useLinkOpener } from './hooks/useLinkOpener';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { DetailHeader } from '../../../shared/components/DetailHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
-import { listImageKeys } from '../../content/core';
+import { listImageKeys } from '../services/listImageKeys';
 import type { LocalizedArticle } from '../services/localizeArticle';
 import { ArticleBody } from './ArticleBody';
 import { ArticleSources } from './ArticleSources';

@@ -5,7 +5,8 @@ import { createStyleHook, useTheme } from '../../../shared/design/theme';
 import { radii, shadows, spacing } from '../../../shared/design/tokens';
 import { DRAWINGS } from '../drawings/drawings';
 
-const MIN_COLUMN_WIDTH = 160;
+const MIN_COLUMN_WIDTH = 140;
+const MAX_COLUMN_COUNT = 3;
 const MAX_SINGLE_FIGURE_WIDTH = 440;
 /** Holds until the gallery has been measured, and is right for phones. */
 const DEFAULT_GALLERY_WIDTH = 340;
@@ -32,7 +33,8 @@ export function FigureGallery({ figures }: FigureGalleryProps) {
   if (drawnFigures.length === 0) return null;
 
   const fittingCount = Math.floor(galleryWidth / (MIN_COLUMN_WIDTH * fontScale));
-  const columnCount = Math.max(1, Math.min(fittingCount, drawnFigures.length));
+  const columnCount =
+    drawnFigures.length === 1 ? 1 : Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
   return (
     <View style={styles.grid} onLayout={(event) => setGalleryWidth(event.nativeEvent.layout.width)}>
       {drawnFigures.map(({ imageKey, caption, detail }, figureIndex) => (
@@ -53,7 +55,7 @@ export function FigureGallery({ figures }: FigureGalleryProps) {
             <View style={styles.texts}>
               <AppText variant="label">{caption}</AppText>
               {detail !== undefined && (
-                <AppText variant="caption" color="textSecondary">
+                <AppText variant="detail" color="textSecondary">
                   {detail}
                 </AppText>
               )}

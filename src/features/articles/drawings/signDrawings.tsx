@@ -68,7 +68,7 @@ function RestrictionSign({ d, y, size, value }: RestrictionSignProps) {
 function Diamond({ x, left, right }: { x: number; left: string; right: string }) {
   return (
     <G transform={`translate(${x} 0)`}>
-      <Path d="M0 -28L-28 0L0 28Z" fill={left} />
+      <Path d="M0 -28L28 0L0 28L-28 0Z" fill={left} />
       <Path d="M0 -28L28 0L0 28Z" fill={right} />
       <Path d="M0 -28L28 0L0 28L-28 0Z" fill="none" stroke={BLACK} strokeWidth={1} />
     </G>

@@ -12,6 +12,7 @@ import { SplitView } from '../../../shared/components/SplitView';
 import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { createSearchEntries, searchEntries } from '../../../shared/text/search';
+import { EmergencyButton } from '../../contacts';
 import { ARTICLE_SECTIONS, type ArticleSection } from '../../content/core';
 import { ArticlePane } from '../components/ArticlePane';
 import { ArticleRow } from '../components/ArticleRow';
@@ -100,7 +101,7 @@ export function InfoScreen() {
   );
 
   return (
-    <Screen isFullWidth title={t('articles.title')}>
+    <Screen isFullWidth title={t('articles.title')} headerAction={<EmergencyButton />}>
       <SplitView list={list} detail={shownArticle && <ArticlePane article={shownArticle} />} />
     </Screen>
   );

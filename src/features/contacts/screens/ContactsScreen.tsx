@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Button } from '../../../shared/components/Button';
+import { ChipRow } from '../../../shared/components/ChipRow';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { FilterChip } from '../../../shared/components/FilterChip';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Screen } from '../../../shared/components/Screen';
 import { contentStyles } from '../../../shared/components/ScrollContent';
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useContentStore } from '../../content';
 import { CONTACT_GROUPS, type Contact } from '../../content/core';
 import { ContactDialog } from '../components/ContactDialog';
 import { ContactRow } from '../components/ContactRow';
+import { EmergencyButton } from '../components/EmergencyButton';
 import { LinkFailureDialog } from '../components/LinkFailureDialog';
 import { useLinkOpener } from '../hooks/useLinkOpener';
 
 export function ContactsScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const contacts = useContentStore((state) => state.bundle.contacts);
+  const [selectedGroup, setSelectedGroup] = useState<Contact['group'] | null>(null);
   const [selectedContact, setSelectedContact] = useState<Contact | null>(null);
   const { dialNumber, openWebPage, failure, clearFailure } = useLinkOpener();
 
@@ -27,19 +28,22 @@ export function ContactsScreen() {
   })).filter(({ members }) => members.length > 0);
 
   return (
-    <Screen title={t('contacts.title')}>
+    <Screen title={t('contacts.title')} headerAction={<EmergencyButton />}>
       <FlatList
-        data={groups}
+        data={groups.filter(({ key }) => selectedGroup === null || key === selectedGroup)}
         initialNumToRender={1}
         contentContainerStyle={contentStyles.container}
         ListHeaderComponent={
-          <Button
-            label={t('contacts.openEmergency')}
-            icon="lifebuoy"
-            variant="tinted"
-            tone="danger"
-            onPress={() => navigation.navigate('Emergency')}
-          />
+          <ChipRow>
+            {groups.map(({ key }) => (
+              <FilterChip
+                key={key}
+                label={t(`contacts.groups.${key}.chip`)}
+                isSelected={key === selectedGroup}
+                onPress={() => setSelectedGroup(key === selectedGroup ? null : key)}
+              />
+            ))}
+          </ChipRow>
         }
         ListEmptyComponent={
           <EmptyState
@@ -49,7 +53,7 @@ export function ContactsScreen() {
           />
         }
         renderItem={({ item: { key, members } }) => (
-          <ListGroup title={t(`contacts.groups.${key}`)}>
+          <ListGroup title={t(`contacts.groups.${key}.title`)}>
             {members.map((contact) => (
               <ContactRow
                 key={contact.id}

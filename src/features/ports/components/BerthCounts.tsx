@@ -11,7 +11,10 @@ export function BerthCounts({ port }: BerthCountsProps) {
 
   function createStat(label: string, count: number | null, isConfirmed = false): Stat {
     if (count !== null) return { label, value: String(count) };
-    if (isConfirmed) return { label, value: t('ports.countUnknown'), isText: true, color: 'safe' };
+    if (isConfirmed) {
+      const unit = t('ports.countUnknown');
+      return { label, value: t('ports.available'), unit, isText: true, color: 'safe' };
+    }
     return { label, value: t('common.notKnown'), isText: true, color: 'textSecondary' };
   }
 

@@ -1,0 +1,1 @@
+export { listImageKeys } from './services/listImageKeys';
