@@ -52,7 +52,7 @@ labels:
   - { name: Obersee, kind: water, minZoom: 10, position: [47.2085, 8.8655] }
   - { name: Linthkanal, kind: water, minZoom: 10, position: [47.15713, 9.02948] }
   - { name: Zürichsee, kind: water, minZoom: 12, position: [47.2985, 8.5785] }
-  - { name: Ufenau, kind: island, minZoom: 12, position: [47.21722, 8.77914] }
+  - { name: Ufenau, kind: island, minZoom: 13, position: [47.21722, 8.77914] }
   - { name: Lützelau, kind: island, minZoom: 13, position: [47.22095, 8.79247] }
   - { name: Schnittlauchinsel, kind: island, minZoom: 14, position: [47.11842, 9.28783] }
   - { name: Durchstich Hurden, kind: water, minZoom: 14, position: [47.20722, 8.7949] }

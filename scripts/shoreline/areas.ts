@@ -1,6 +1,7 @@
 import * as turf from '@turf/turf';
-import type { Feature, LineString, MultiPolygon, Point, Polygon, Position } from 'geojson';
+import type { Feature, LineString, MultiPolygon, Polygon, Position } from 'geojson';
 import type { LonLat } from '../../src/shared/geo/coordinates';
+import { COVERAGE_BOX } from '../../src/shared/geo/coverage';
 
 /** A set of WGS84 polygons. An empty area is a MultiPolygon without coordinates. */
 export type Area = Feature<Polygon | MultiPolygon>;
@@ -17,7 +18,16 @@ const SIMPLIFICATION_TOLERANCE_M = 2;
 /** Smaller polygons and holes are by-products of clipping and rounding. */
 const MIN_RING_AREA_M2 = 25;
 
+/** The longest distance by which an area is buffered in one step. */
+const MAX_SINGLE_STEP_M = 50;
+const STEP_TOLERANCE_M = 1;
+/** About 100 m. */
+const CROP_MARGIN_DEG = 0.001;
+
 const EMPTY_AREA: Area = turf.multiPolygon([]);
+
+const { minLon, minLat, maxLon, maxLat } = COVERAGE_BOX;
+export const COVERAGE_AREA: Area = turf.bboxPolygon([minLon, minLat, maxLon, maxLat]);
 
 function isEmpty(area: Area): boolean {
   return area.geometry.coordinates.length === 0;
@@ -32,6 +42,22 @@ export function intersectAreas(first: Area, second: Area): Area {
   return turf.intersect(turf.featureCollection([first, second])) ?? EMPTY_AREA;
 }
 
+/** Equals `intersectAreas`, but is much faster when `window` covers a small part of `largeArea`. */
+export function cropArea(largeArea: Area, window: Area): Area {
+  if (isEmpty(window)) return window;
+  const [west, south, east, north] = turf.bbox(window);
+  // bboxClip leaves zero-width spurs along its box; the margin keeps them outside `window`.
+  const { geometry } = turf.bboxClip(turf.multiPolygon(getPolygonRings(largeArea)), [
+    west - CROP_MARGIN_DEG,
+    south - CROP_MARGIN_DEG,
+    east + CROP_MARGIN_DEG,
+    north + CROP_MARGIN_DEG,
+  ]);
+  if (geometry.type !== 'MultiPolygon') throw new Error(`bboxClip returned a ${geometry.type}.`);
+  const nearbyPolygons = geometry.coordinates.filter((rings) => rings.length > 0);
+  return intersectAreas(turf.multiPolygon(nearbyPolygons), window);
+}
+
 export function subtractArea(area: Area, subtrahend: Area): Area {
   return turf.difference(turf.featureCollection([area, subtrahend])) ?? EMPTY_AREA;
 }
@@ -43,12 +69,31 @@ export function simplifyArea(area: Area, toleranceM = SIMPLIFICATION_TOLERANCE_M
   return turf.simplify(area, { tolerance, highQuality: true });
 }
 
-/** Returns all within `distanceM` of `feature`, simplified. A negative distance shrinks an area. */
-export function bufferFeature(
-  feature: Area | Feature<Point | LineString>,
-  distanceM: number,
-): Area {
-  return simplifyArea(turf.buffer(feature, distanceM, { units: 'meters' }) ?? EMPTY_AREA);
+function bufferOnce(feature: Area | Feature<LineString>, distanceM: number): Area {
+  return turf.buffer(feature, distanceM, { units: 'meters' }) ?? EMPTY_AREA;
+}
+
+/**
+ * Turf needs minutes to buffer a jagged shore by hundreds of metres at once. A short step first
+ * removes the detail, and the steps add up to the same area.
+ */
+function bufferInSteps(area: Area, distanceM: number): Area {
+  if (Math.abs(distanceM) <= MAX_SINGLE_STEP_M) return bufferOnce(area, distanceM);
+  const firstDistanceM = distanceM / 4;
+  const smootherArea = simplifyArea(bufferInSteps(area, firstDistanceM), STEP_TOLERANCE_M);
+  return isEmpty(smootherArea)
+    ? smootherArea
+    : bufferOnce(smootherArea, distanceM - firstDistanceM);
+}
+
+/** Grows `area` by `distanceM`, or shrinks it when `distanceM` is negative. */
+export function bufferArea(area: Area, distanceM: number): Area {
+  return simplifyArea(bufferInSteps(area, distanceM));
+}
+
+/** Returns all within `halfWidthM` of `line`. */
+export function createCorridor(line: LonLat[], halfWidthM: number): Area {
+  return simplifyArea(bufferOnce(turf.lineString(line), halfWidthM));
 }
 
 export function roundVertex([lon = NaN, lat = NaN]: Position): LonLat {

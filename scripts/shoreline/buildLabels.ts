@@ -2,7 +2,7 @@ import * as turf from '@turf/turf';
 import type { ShipStation } from '../../src/features/content/core';
 import { toLatLon, toLonLat, type LatLon } from '../../src/shared/geo/coordinates';
 import type { Shoreline } from '../../src/shared/map/shorelineSchema';
-import { bufferFeature, getPolygonRings, roundVertex, toArea } from './areas';
+import { bufferArea, getPolygonRings, roundVertex, simplifyArea, toArea, type Area } from './areas';
 import type { ChartFeatures } from './chartFeatures';
 import type { Town } from './sourceFiles';
 
@@ -10,6 +10,8 @@ type Label = Shoreline['labels'][number];
 
 /** Labels keep this far from the water, so that they cover no landing stage when zoomed in. */
 const LABEL_SETBACK_M = 250;
+/** The shore's detail below this size does not matter to a label. */
+const SHORE_TOLERANCE_M = 20;
 const LAKESIDE_DISTANCE_M = 1600;
 const MIN_TOWN_POPULATION = 5000;
 const STATION_VILLAGE_MIN_ZOOM = 12;
@@ -24,15 +26,15 @@ const MIN_ZOOM_BY_POPULATION = [
 ];
 const HAMLET_MIN_ZOOM = 13;
 
-export function getTownMinZoom(population: number, isLakeside: boolean): number {
+function getTownMinZoom(population: number, isLakeside: boolean): number {
   const row = MIN_ZOOM_BY_POPULATION.find(({ minPopulation }) => population >= minPopulation);
   if (!row) return HAMLET_MIN_ZOOM;
   return isLakeside ? row.lakeside : row.inland;
 }
 
 /** Returns a function that moves a position out of the LABEL_SETBACK_M strip along the water. */
-function createSetbackFunction(waters: Shoreline['waters']) {
-  const strip = bufferFeature(toArea(waters), LABEL_SETBACK_M);
+function createSetbackFunction(lakes: Area) {
+  const strip = bufferArea(lakes, LABEL_SETBACK_M);
   const stripEdge = turf.multiLineString(getPolygonRings(strip).flat());
   return (position: LatLon): LatLon => {
     const vertex = toLonLat(position);
@@ -56,9 +58,13 @@ interface LabelSources {
 
 /** Returns all labels by minZoom; within one zoom, hand-placed ones first, then by population. */
 export function buildLabels({ waters, features, towns, stations }: LabelSources): Label[] {
-  const moveInland = createSetbackFunction(waters);
-  const lakes = toArea(waters.filter(({ lake }) => lake !== 'linth'));
-  const lakeside = bufferFeature(lakes, LAKESIDE_DISTANCE_M);
+  const lakeWaters = waters.filter(({ lake }) => lake !== 'linth');
+  const lakes = simplifyArea(
+    toArea(lakeWaters.map(({ polygon }) => ({ polygon, holes: [] }))),
+    SHORE_TOLERANCE_M,
+  );
+  const moveInland = createSetbackFunction(lakes);
+  const lakeside = bufferArea(lakes, LAKESIDE_DISTANCE_M);
 
   const placedLabels = features.labels.map(({ position, ...label }) => ({
     ...label,

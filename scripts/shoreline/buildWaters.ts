@@ -1,7 +1,7 @@
 import * as turf from '@turf/turf';
 import type { Lake, Shoreline } from '../../src/shared/map/shorelineSchema';
 import {
-  bufferFeature,
+  createCorridor,
   getPolygonRings,
   subtractArea,
   toStoredPolygons,
@@ -26,7 +26,7 @@ function createIslandEllipse(island: Island): Area {
 }
 
 function createWaterwayArea({ centerline, widthM }: Waterway): Area {
-  return bufferFeature(turf.lineString(centerline), widthM / 2);
+  return createCorridor(centerline, widthM / 2);
 }
 
 /** Returns the largest hole of `water` that overlaps the ellipse of `island`, if there is one. */
@@ -39,8 +39,11 @@ export function findChartedIsland(water: Area, island: Island): Area | undefined
 }
 
 function addMissingIslands(lake: Area, islands: readonly Island[]): Area {
-  const missingIslands = islands.filter((island) => !findChartedIsland(lake, island));
-  return subtractArea(lake, uniteAreas(missingIslands.map(createIslandEllipse)));
+  const ellipses = islands
+    .filter((island) => turf.booleanPointInPolygon(island.center, lake))
+    .filter((island) => !findChartedIsland(lake, island))
+    .map(createIslandEllipse);
+  return ellipses.length > 0 ? subtractArea(lake, uniteAreas(ellipses)) : lake;
 }
 
 function addMissingChannel(lake: Area, channel: Waterway): Area {

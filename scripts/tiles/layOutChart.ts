@@ -1,6 +1,7 @@
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, Path2D } from '@napi-rs/canvas';
+import type { LonLat } from '../../src/shared/geo/coordinates';
 import type { Shoreline } from '../../src/shared/map/shorelineSchema';
-import { createChartLayer, type ChartLayer } from './chartLayer';
+import { createEdgeIndex, type EdgeIndex } from './edgeIndex';
 import { getLabelFont } from './labelStyles';
 import { placeLabels, type PlacedLabel } from './placeLabels';
 import { createTileGrid, isBoxInside, type ChartBox, type ChartPoint, type Tile } from './tileGrid';
@@ -17,26 +18,38 @@ export interface ChartLayout {
   zoom: number;
   coverage: ChartBox;
   tiles: Tile[];
-  waters: ChartLayer;
-  cantonBorders: ChartLayer;
-  ferryLanes: ChartLayer;
+  waterPath: Path2D;
+  shoreEdges: EdgeIndex;
+  borderEdges: EdgeIndex;
+  ferryEdges: EdgeIndex;
   labels: PlacedLabel[];
   isWater: (point: ChartPoint) => boolean;
+}
+
+function createRingPath(rings: readonly ChartPoint[][]): Path2D {
+  const path = new Path2D();
+  for (const ring of rings) {
+    ring.forEach((point, index) => (index === 0 ? path.moveTo(...point) : path.lineTo(...point)));
+  }
+  return path;
 }
 
 /** The label fonts must be registered first. */
 export function layOutChart(shoreline: Shoreline, zoom: number): ChartLayout {
   const grid = createTileGrid(zoom);
   const context = createCanvas(1, 1).getContext('2d');
-  const rings = shoreline.waters
-    .flatMap(({ polygon, holes }) => [polygon, ...holes])
-    .map((ring) => [...ring, ...ring.slice(0, 1)]);
-  const waters = createChartLayer(rings, grid, LINE_MARGIN_PT);
-  const isWater = ([x, y]: ChartPoint) => context.isPointInPath(waters.path, x, y, 'evenodd');
+  const projectLines = (lines: LonLat[][]) => lines.map((line) => line.map(grid.project));
+  const rings = projectLines(
+    shoreline.waters
+      .flatMap(({ polygon, holes }) => [polygon, ...holes])
+      .map((ring) => [...ring, ...ring.slice(0, 1)]),
+  );
+  const waterPath = createRingPath(rings);
+  const isWater = ([x, y]: ChartPoint) => context.isPointInPath(waterPath, x, y, 'evenodd');
 
-  const shoreTilePaths = createChartLayer(rings, grid, SHORE_MARGIN_PT).touchedTilePaths;
+  const nearbyShoreEdges = createEdgeIndex(rings, grid, SHORE_MARGIN_PT);
   const hasTile = ({ path, box }: Tile) =>
-    zoom <= FULL_COVERAGE_MAX_ZOOM || shoreTilePaths.has(path) || isWater([box.minX, box.minY]);
+    zoom <= FULL_COVERAGE_MAX_ZOOM || nearbyShoreEdges.has(path) || isWater([box.minX, box.minY]);
 
   const labels = placeLabels(shoreline.labels, {
     grid,
@@ -51,9 +64,10 @@ export function layOutChart(shoreline: Shoreline, zoom: number): ChartLayout {
     zoom,
     coverage: grid.coverage,
     tiles: grid.listTiles(grid.coverage).filter(hasTile),
-    waters,
-    cantonBorders: createChartLayer(shoreline.cantonBorders, grid, LINE_MARGIN_PT),
-    ferryLanes: createChartLayer(shoreline.ferryLanes, grid, LINE_MARGIN_PT),
+    waterPath,
+    shoreEdges: createEdgeIndex(rings, grid, LINE_MARGIN_PT),
+    borderEdges: createEdgeIndex(projectLines(shoreline.cantonBorders), grid, LINE_MARGIN_PT),
+    ferryEdges: createEdgeIndex(projectLines(shoreline.ferryLanes), grid, LINE_MARGIN_PT),
     labels,
     isWater,
   };

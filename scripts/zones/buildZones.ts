@@ -1,6 +1,13 @@
 import type { ShipStation, Zone } from '../../src/features/content/core';
 import type { Shoreline } from '../../src/shared/map/shorelineSchema';
-import { intersectAreas, subtractArea, toStoredPolygons, type Area } from '../shoreline/areas';
+import {
+  COVERAGE_AREA,
+  cropArea,
+  intersectAreas,
+  subtractArea,
+  toStoredPolygons,
+  type Area,
+} from '../shoreline/areas';
 import { loadChartFeatures } from '../shoreline/chartFeatures';
 import { loadCantonAreas } from '../shoreline/sourceFiles';
 import { createWaterAreas } from './createWaterAreas';
@@ -9,8 +16,9 @@ import { loadZoneDefinitions, type Shape, type ZoneDefinition } from './zoneDefi
 
 function computeZoneArea(within: Shape[], except: Shape[], context: ShapeContext): Area {
   const resolve = (shape: Shape) => resolveShape(shape, context);
-  const includedArea = within.map(resolve).reduce(intersectAreas, context.water.grown);
-  return except.map(resolve).reduce(subtractArea, includedArea);
+  const includedArea = within.map(resolve).reduce(intersectAreas, COVERAGE_AREA);
+  const zoneArea = except.map(resolve).reduce(subtractArea, includedArea);
+  return cropArea(context.water.grown, zoneArea);
 }
 
 /** Returns one zone for each polygon that a definition yields on each of its lakes. */

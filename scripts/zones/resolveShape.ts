@@ -1,7 +1,14 @@
 import * as turf from '@turf/turf';
 import type { ShipStation } from '../../src/features/content/core';
 import { toLonLat, type LonLat } from '../../src/shared/geo/coordinates';
-import { bufferFeature, uniteAreas, type Area } from '../shoreline/areas';
+import {
+  bufferArea,
+  COVERAGE_AREA,
+  createCorridor,
+  subtractArea,
+  uniteAreas,
+  type Area,
+} from '../shoreline/areas';
 import { findChartedIsland } from '../shoreline/buildWaters';
 import type { ChartFeatures } from '../shoreline/chartFeatures';
 import type { CantonArea } from '../shoreline/sourceFiles';
@@ -35,21 +42,23 @@ function getIslandArea(name: string, { islands, water }: ShapeContext): Area {
   return area;
 }
 
-/** Returns the area of `shape`. Shapes that follow charted lines are grown by their accuracy. */
+/** Returns the area of `shape`, land included. Shapes that follow charted lines are grown by their accuracy. */
 export function resolveShape(shape: Shape, context: ShapeContext): Area {
   if ('anyOf' in shape) return uniteAreas(shape.anyOf.map((part) => resolveShape(part, context)));
   if ('polygon' in shape) return turf.polygon([[...shape.polygon, ...shape.polygon.slice(0, 1)]]);
   if ('circle' in shape) return createCircle(shape.circle.center, shape.circle.radiusM);
   if ('corridor' in shape) {
-    return bufferFeature(turf.lineString(shape.corridor.line), shape.corridor.halfWidthM);
+    return createCorridor(shape.corridor.line, shape.corridor.halfWidthM);
   }
-  if ('shoreDistanceM' in shape) return context.water.getShoreBand(shape.shoreDistanceM);
+  if ('shoreDistanceM' in shape) {
+    return subtractArea(COVERAGE_AREA, context.water.getOpenWater(shape.shoreDistanceM));
+  }
   if ('cantons' in shape) {
-    return bufferFeature(getCantonArea(shape.cantons, context), CANTON_BORDER_ACCURACY_M);
+    return bufferArea(getCantonArea(shape.cantons, context), CANTON_BORDER_ACCURACY_M);
   }
   if ('islands' in shape) {
     const islands = uniteAreas(shape.islands.names.map((name) => getIslandArea(name, context)));
-    return bufferFeature(islands, shape.islands.distanceM + context.shorelineAccuracyM);
+    return bufferArea(islands, shape.islands.distanceM + context.shorelineAccuracyM);
   }
   const cantonArea = getCantonArea(shape.stations.cantons, context);
   const circles = context.stations
