@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../shared/components/ListRow';
 import { Icon } from '../../../shared/components/Icon';
+import { ListRow } from '../../../shared/components/ListRow';
 import { useServices } from '../../../shared/services/ServicesContext';
 
 const WATER_POLICE_URL = 'https://www.wasserschutzpolizei.ch';

@@ -1,5 +1,5 @@
-import type { Timetable } from '../../content/core';
 import { useContentStore } from '../../content';
+import type { Timetable } from '../../content/core';
 import { createStationSchedules, type StationSchedule } from '../services/stationSchedule';
 
 /** One index per bundle, shared by all components and released with the bundle. */
