@@ -27,7 +27,7 @@ captureScreens('ships', async ({ page, t, open, capture }) => {
   await openStation('Wädenswil');
   await capture('today');
   await page
-    .getByRole('button', { name: t('ships.today') })
+    .getByRole('button', { name: t('ships.chooseDate', { date: '' }) })
     .last()
     .click();
   await capture('date-picker');
@@ -50,4 +50,8 @@ captureScreens('ships', async ({ page, t, open, capture }) => {
   await page.clock.fastForward('07:00:00');
   await openStation('Rapperswil SG');
   await capture('all-departed');
+
+  await page.getByRole('button', { name: t('common.showOnMap') }).click();
+  await page.getByRole('button', { name: t('ships.fullTimetable') }).waitFor();
+  await capture('map-sheet');
 });

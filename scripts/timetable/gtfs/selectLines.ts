@@ -1,7 +1,8 @@
 import { parse } from 'csv-parse/sync';
 
 const MAX_LINE_LENGTH = 100_000;
-const FIELD_PATTERN = '"(?:[^"\\n]|"")*"|[^,\\r\\n]*';
+/** One CSV field, quoted or unquoted. */
+const FIELD_PATTERN = String.raw`"[^"\n]*(?:""[^"\n]*)*"|(?!")[^,\r\n]*`;
 
 /** Keeps the rows whose `column` has one of `values`. */
 export interface RowFilter {
@@ -24,12 +25,18 @@ async function* readLineBlocks(chunks: AsyncIterable<string>): AsyncGenerator<st
   if (remainder !== '') yield `${remainder}\n`;
 }
 
-/** Returns a pattern that matches one line and captures its field in `column`. */
-function createLinePattern(headerLine: string, column: string): RegExp {
+/**
+ * Returns a pattern that matches consecutive lines with an equal field in `column`, and captures
+ * that field. The rows of a trip are usually adjacent, so one match covers all of them.
+ */
+function createLinesPattern(headerLine: string, column: string): RegExp {
   const [columns = []] = parse(headerLine, { bom: true, trim: true });
   const columnIndex = columns.indexOf(column);
   if (columnIndex === -1) throw new Error(`the header has no column "${column}"`);
-  return new RegExp(`(?:(?:${FIELD_PATTERN}),){${columnIndex}}(${FIELD_PATTERN})[^\\n]*\\n`, 'g');
+  const precedingFields = `(?:(?:${FIELD_PATTERN}),){${columnIndex}}`;
+  const firstLine = String.raw`${precedingFields}(${FIELD_PATTERN})[^\n]*\n`;
+  const equalLine = String.raw`${precedingFields}\1(?=[,\r\n])[^\n]*\n`;
+  return new RegExp(`${firstLine}(?:${equalLine})*`, 'g');
 }
 
 /**
@@ -43,15 +50,15 @@ export async function* selectLines(
   const fields = new Set(
     [...filter.values].flatMap((value) => [value, `"${value.replaceAll('"', '""')}"`]),
   );
-  let linePattern: RegExp | undefined;
+  let linesPattern: RegExp | undefined;
   for await (const block of readLineBlocks(chunks)) {
-    if (!linePattern) {
+    if (!linesPattern) {
       const headerLine = block.slice(0, block.indexOf('\n') + 1);
-      linePattern = createLinePattern(headerLine, filter.column);
+      linesPattern = createLinesPattern(headerLine, filter.column);
       yield headerLine;
     }
-    for (const [line, field = ''] of block.matchAll(linePattern)) {
-      if (fields.has(field)) yield line;
+    for (const [lines, field = ''] of block.matchAll(linesPattern)) {
+      if (fields.has(field)) yield lines;
     }
   }
 }

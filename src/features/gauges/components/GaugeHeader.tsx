@@ -21,23 +21,23 @@ export function GaugeHeader({ title, stationName, sample, nowMs }: GaugeHeaderPr
   const language = useLanguage();
   const time = sample && formatMeasurementTime(sample.timeMs, nowMs, language);
   return (
-    <View style={styles.header}>
-      <View style={styles.texts}>
-        <AppText role="heading" variant="heading">
+    <View>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {time === null ? stationName : t('gauges.measured', { station: stationName, time })}
-        </AppText>
+        {sample && isStale(sample, nowMs) && (
+          <Badge tone="warning" icon="clock-alert-outline" label={t('gauges.stale')} />
+        )}
       </View>
-      {sample && isStale(sample, nowMs) && (
-        <Badge tone="warning" icon="clock-alert-outline" label={t('gauges.stale')} />
-      )}
+      <AppText variant="detail" color="textSecondary">
+        {time === null ? stationName : t('gauges.measured', { station: stationName, time })}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -15,8 +15,8 @@ const HEIGHT = 64;
 /** Keeps the line and the dot of the current value inside the drawing. */
 const INSET = 8;
 const DOT_RADIUS = 4;
-/** A day that covers less of the x axis has no room for its name. */
-const MIN_LABELLED_DAY_WIDTH = 0.11;
+/** A narrower day has no room for its name. */
+const MIN_LABELLED_DAY_WIDTH = 28;
 
 const SCALES = {
   level: { minSpan: 0.1, decimalCount: 2 },
@@ -109,7 +109,7 @@ export const HistoryChart = memo(function HistoryChart({
         <View style={styles.days}>
           {layout.days.map(({ date, startX, endX }) => (
             <View key={date} style={{ width: toPixelX(endX - startX) }}>
-              {endX - startX >= MIN_LABELLED_DAY_WIDTH && (
+              {toPixelX(endX - startX) >= MIN_LABELLED_DAY_WIDTH && (
                 <AppText
                   variant="caption"
                   color="textSecondary"
@@ -141,7 +141,7 @@ export const HistoryChart = memo(function HistoryChart({
 });
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: spacing.xs },
+  chart: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
   plot: { flex: 1, gap: spacing.xs },
   days: { flexDirection: 'row', height: 16 },
   axis: { height: HEIGHT, minWidth: 44, alignItems: 'flex-end', justifyContent: 'space-between' },

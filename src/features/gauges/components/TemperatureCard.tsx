@@ -59,7 +59,7 @@ export function TemperatureCard({ gauge, nowMs }: TemperatureCardProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  explanation: { flex: 1, textAlign: 'right' },
+  explanation: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

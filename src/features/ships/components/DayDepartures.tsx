@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
@@ -23,10 +23,12 @@ interface DayDeparturesProps {
   date: string;
   now: SwissNow;
   onSelectDate: (date: string) => void;
+  /** Scrolls with the list, so that a phone in landscape has room for the departures. */
+  children: ReactNode;
 }
 
 /** The departures of one day. Today's begin with the next one; the earlier ones are folded away. */
-export function DayDepartures({ schedule, date, now, onSelectDate }: DayDeparturesProps) {
+export function DayDepartures({ schedule, date, now, onSelectDate, children }: DayDeparturesProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isShowingEarlier, setIsShowingEarlier] = useState(false);
@@ -41,6 +43,7 @@ export function DayDepartures({ schedule, date, now, onSelectDate }: DayDepartur
 
   const header = (
     <View style={styles.header}>
+      {children}
       {nextDeparture && (
         <NextDepartureCard
           next={{ departure: nextDeparture, day }}
@@ -70,7 +73,7 @@ export function DayDepartures({ schedule, date, now, onSelectDate }: DayDepartur
   return (
     <FlatList
       data={rows}
-      keyExtractor={(_departure, rowIndex) => String(firstRowIndex + rowIndex)}
+      keyExtractor={(_departure, rowIndex) => `${date} ${firstRowIndex + rowIndex}`}
       contentContainerStyle={[contentStyles.container, styles.list]}
       ListHeaderComponent={header}
       ListFooterComponent={
@@ -99,7 +102,7 @@ export function DayDepartures({ schedule, date, now, onSelectDate }: DayDepartur
 }
 
 const useStyles = createStyleHook((colors) => ({
-  list: { gap: 0, paddingTop: 0 },
+  list: { gap: 0 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   earlierButton: { marginVertical: -spacing.sm },
   row: { backgroundColor: colors.surface },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../../shared/components/ChipRow';
 import { FilterChip } from '../../../shared/components/FilterChip';
 import { SearchField } from '../../../shared/components/SearchField';
 import { spacing } from '../../../shared/design/tokens';
@@ -16,20 +17,13 @@ interface StationFilterBarProps {
 export function StationFilterBar({ filter, onChange }: StationFilterBarProps) {
   const { t } = useTranslation();
   return (
-    <View>
-      <View style={styles.search}>
-        <SearchField
-          label={t('ships.search')}
-          value={filter.query}
-          onChangeText={(query) => onChange({ ...filter, query })}
-        />
-      </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+    <View style={styles.bar}>
+      <SearchField
+        label={t('ships.search')}
+        value={filter.query}
+        onChangeText={(query) => onChange({ ...filter, query })}
+      />
+      <ChipRow>
         <FilterChip
           icon="clock-outline"
           label={t('ships.runningToday')}
@@ -44,12 +38,11 @@ export function StationFilterBar({ filter, onChange }: StationFilterBarProps) {
             onPress={() => onChange({ ...filter, lake: filter.lake === lake ? null : lake })}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  bar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

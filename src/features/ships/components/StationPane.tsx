@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { contentStyles } from '../../../shared/components/ScrollContent';
 import { spacing } from '../../../shared/design/tokens';
 import type { StationSchedule } from '../services/stationSchedule';
 import { ShowOnMapButton } from './ShowOnMapButton';
@@ -12,20 +11,18 @@ interface StationPaneProps {
 
 /** The detail beside the list in the wide layout. */
 export function StationPane({ schedule }: StationPaneProps) {
-  return (
-    <>
-      <View style={[contentStyles.container, styles.header]}>
-        <View style={styles.title}>
-          <StationHeader station={schedule.station} />
-        </View>
-        <ShowOnMapButton stationId={schedule.station.id} />
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        <StationHeader station={schedule.station} />
       </View>
-      <StationTimetable schedule={schedule} />
-    </>
+      <ShowOnMapButton stationId={schedule.station.id} />
+    </View>
   );
+  return <StationTimetable schedule={schedule} header={header} />;
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 0, flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });

@@ -1,7 +1,4 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { contentStyles } from '../../../shared/components/ScrollContent';
-import { spacing } from '../../../shared/design/tokens';
+import { useState, type ReactNode } from 'react';
 import { useSwissNow } from '../hooks/useSwissNow';
 import type { StationSchedule } from '../services/stationSchedule';
 import { DateBar } from './DateBar';
@@ -9,9 +6,11 @@ import { DayDepartures } from './DayDepartures';
 
 interface StationTimetableProps {
   schedule: StationSchedule;
+  header?: ReactNode;
 }
 
-export function StationTimetable({ schedule }: StationTimetableProps) {
+/** Keeps the chosen date when `schedule` changes, so that stations can be compared. */
+export function StationTimetable({ schedule, header }: StationTimetableProps) {
   const now = useSwissNow();
   // Null follows today, also across midnight.
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
@@ -22,21 +21,15 @@ export function StationTimetable({ schedule }: StationTimetableProps) {
   }
 
   return (
-    <>
-      <View style={[contentStyles.container, styles.dateBar]}>
-        <DateBar date={date} now={now} onChange={selectDate} />
-      </View>
-      <DayDepartures
-        key={`${schedule.station.id} ${date}`}
-        schedule={schedule}
-        date={date}
-        now={now}
-        onSelectDate={selectDate}
-      />
-    </>
+    <DayDepartures
+      key={schedule.station.id}
+      schedule={schedule}
+      date={date}
+      now={now}
+      onSelectDate={selectDate}
+    >
+      {header}
+      <DateBar date={date} now={now} onChange={selectDate} />
+    </DayDepartures>
   );
 }
-
-const styles = StyleSheet.create({
-  dateBar: { flexGrow: 0, paddingBottom: spacing.md },
-});

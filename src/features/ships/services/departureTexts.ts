@@ -19,8 +19,8 @@ export function formatCountdown(totalMinutes: number, t: TFunction): string {
 /** Returns "Today, Mon 11 Jan", "Tomorrow, Tue 12 Jan", "Wed 13 Jan" or "Mon 3 Jan 2028". */
 export function formatDay(date: string, now: SwissNow, language: Language, t: TFunction): string {
   const text = formatDate(date, 'short', language);
-  if (date === now.today.date) return `${t('ships.today')}, ${text}`;
-  if (date === now.followingDays[0]?.date) return `${t('ships.tomorrow')}, ${text}`;
+  if (date === now.today.date) return t('ships.today', { date: text });
+  if (date === now.followingDays[0]?.date) return t('ships.tomorrow', { date: text });
   const year = date.slice(0, 4);
   return now.today.date.startsWith(year) ? text : `${text} ${year}`;
 }

@@ -10,8 +10,8 @@ export const ships: typeof english = {
     action: 'Alle Stationen zeigen',
   },
   removedStation: 'Diese Station steht nicht mehr im Fahrplan',
-  today: 'Heute',
-  tomorrow: 'Morgen',
+  today: 'Heute · {{date}}',
+  tomorrow: 'Morgen · {{date}}',
   previousDay: 'Vorheriger Tag',
   nextDay: 'Nächster Tag',
   chooseDate: '{{date}}. Datum wählen',
@@ -34,7 +34,7 @@ export const ships: typeof english = {
   },
   provisional: {
     title: 'Provisorische Zeiten.',
-    checkWith: 'Prüfe sie vor der Fahrt: {{operator}}.',
+    checkWith: 'Prüfe sie vor der Fahrt bei {{operator}}.',
     checkWithOperator: 'Prüfe sie vor der Fahrt beim Schiffsbetrieb.',
   },
   empty: {
