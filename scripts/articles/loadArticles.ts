@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { listImageKeys } from '../../src/features/articles/core';
 import { infoArticleSchema, type InfoArticle } from '../../src/features/content/core';
 import type { Language } from '../../src/shared/i18n/language';
+import { joinNumbersToUnits } from '../shared/joinNumbersToUnits';
 import { parseWithSchema } from '../shared/parseWithSchema';
 
 const INDEX_PATH = 'content/articles/index.yaml';
@@ -24,10 +25,8 @@ const indexSchema = z.array(
   }),
 );
 
-/** Joins each number to its unit with a no-break space, so that "150 m" never splits at a line end. */
 function readBody(articleId: string, language: Language): string {
-  const markdown = readFileSync(`content/articles/${language}/${articleId}.md`, 'utf8');
-  return markdown.replace(/(\d) (m|cm|km|kn|kW|N)\b/g, '$1\u00a0$2');
+  return joinNumbersToUnits(readFileSync(`content/articles/${language}/${articleId}.md`, 'utf8'));
 }
 
 export function loadArticles(): InfoArticle[] {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { portSchema, type Port } from '../../src/features/content/core';
+import { joinNumbersToUnits } from '../shared/joinNumbersToUnits';
 import { readTable } from '../shared/readTable';
 
 const MAX_EXACT_ACCURACY_M = 150;
@@ -8,6 +9,8 @@ const commaListSchema = z
   .string()
   .optional()
   .transform((cell) => cell?.split(',') ?? []);
+
+const proseSchema = z.string().transform(joinNumbersToUnits).optional();
 
 const portRowSchema = z.object({
   id: z.string(),
@@ -21,10 +24,10 @@ const portRowSchema = z.object({
   moorings: z.coerce.number().optional(),
   guest_berths: z.coerce.number().optional(),
   guest_access: portSchema.shape.guestAccess,
-  guest_rules: z.string().optional(),
-  guest_rules_en: z.string().optional(),
-  notes: z.string().optional(),
-  notes_en: z.string().optional(),
+  guest_rules: proseSchema,
+  guest_rules_en: proseSchema,
+  notes: proseSchema,
+  notes_en: proseSchema,
   operator: z.string().optional(),
   contact_ids: commaListSchema,
   /** Required of every row, but not shipped. */

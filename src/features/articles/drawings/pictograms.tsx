@@ -160,7 +160,7 @@ export function Weir({ color }: PictogramProps) {
 }
 
 export function DiagonalStripe({ color }: PictogramProps) {
-  return <Path d="M-36 -36H-28L36 28V36H28L-36 -28Z" fill={color} />;
+  return <Path d="M-35 -35H-27L35 27V35H27L-35 -27Z" fill={color} />;
 }
 
 export function LightningBolt({ color }: PictogramProps) {
