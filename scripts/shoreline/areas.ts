@@ -21,6 +21,7 @@ const MIN_RING_AREA_M2 = 25;
 /** The longest distance by which an area is buffered in one step. */
 const MAX_SINGLE_STEP_M = 50;
 const STEP_TOLERANCE_M = 1;
+const CIRCLE_VERTEX_COUNT = 32;
 /** About 100 m. */
 const CROP_MARGIN_DEG = 0.001;
 
@@ -78,6 +79,7 @@ function bufferOnce(feature: Area | Feature<LineString>, distanceM: number): Are
  * removes the detail, and the steps add up to the same area.
  */
 function bufferInSteps(area: Area, distanceM: number): Area {
+  if (isEmpty(area)) return area;
   if (Math.abs(distanceM) <= MAX_SINGLE_STEP_M) return bufferOnce(area, distanceM);
   const firstDistanceM = distanceM / 4;
   const smootherArea = simplifyArea(bufferInSteps(area, firstDistanceM), STEP_TOLERANCE_M);
@@ -89,6 +91,10 @@ function bufferInSteps(area: Area, distanceM: number): Area {
 /** Grows `area` by `distanceM`, or shrinks it when `distanceM` is negative. */
 export function bufferArea(area: Area, distanceM: number): Area {
   return simplifyArea(bufferInSteps(area, distanceM));
+}
+
+export function createCircle(center: LonLat, radiusM: number): Area {
+  return turf.circle(center, radiusM, { units: 'meters', steps: CIRCLE_VERTEX_COUNT });
 }
 
 /** Returns all within `halfWidthM` of `line`. */

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { generateContentFiles } from '../content/generateContentFiles';
 import { runCommand } from '../shared/runCommand';
-import { writeFileAtomically } from '../shared/writeFileAtomically';
 import { convertShorelineFile } from './convertShorelineFile';
+import { replaceLakeSource } from './replaceLakeSource';
 import { LAKES_PATH } from './sourceFiles';
 
 const USAGE =
@@ -30,24 +29,11 @@ function parseOptions() {
   return { filePath, accuracyM, credit: values.credit };
 }
 
-/** Restores the previous source when the content does not build with the new one. */
-function replaceLakeSource(sourceText: string): Record<string, string> {
-  const previousSource = readFileSync(LAKES_PATH);
-  writeFileAtomically(LAKES_PATH, sourceText);
-  try {
-    return generateContentFiles();
-  } catch (error) {
-    writeFileAtomically(LAKES_PATH, previousSource);
-    throw error;
-  }
-}
-
 void runCommand(() => {
   const { filePath, ...metadata } = parseOptions();
-  const contentFiles = replaceLakeSource(convertShorelineFile(filePath, metadata));
-  for (const [outputPath, text] of Object.entries(contentFiles)) {
-    writeFileAtomically(outputPath, text);
-  }
+  const sourceText = convertShorelineFile(filePath, metadata);
+  console.log('Found both lakes. Computing the zones, which takes about a minute for swissTLM3D.');
+  replaceLakeSource(LAKES_PATH, sourceText, generateContentFiles);
   console.log(
     `Replaced ${LAKES_PATH} (accuracy ${metadata.accuracyM} m, credit "${metadata.credit}") and ` +
       'rebuilt the content. Run "npm run content:export" for new tiles.',

@@ -13,7 +13,17 @@ const polygonSchema = z.array(z.array(vertexSchema).min(4));
 
 /** Describes every GeoJSON object loosely: the members that hold others, and the coordinates. */
 const geoJsonObjectSchema = z.object({
-  type: z.string(),
+  type: z.enum([
+    'FeatureCollection',
+    'Feature',
+    'GeometryCollection',
+    'Polygon',
+    'MultiPolygon',
+    'LineString',
+    'MultiLineString',
+    'Point',
+    'MultiPoint',
+  ]),
   features: z.array(z.unknown()).optional(),
   geometries: z.array(z.unknown()).optional(),
   geometry: z.unknown().optional(),

@@ -55,7 +55,7 @@ function findPaletteIndex(pixel: number): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-/** Encodes `canvas` as an indexed PNG, which is a third of the size of the canvas's own RGBA PNG. */
+/** Encodes `canvas` as an indexed PNG, less than half the size of the canvas's own RGBA PNG. */
 export function encodeTile(canvas: Canvas): Uint8Array {
   const { width, height } = canvas;
   const { data } = canvas.getContext('2d').getImageData(0, 0, width, height);
@@ -72,8 +72,5 @@ export function encodeTile(canvas: Canvas): Uint8Array {
     }
     indices[pixelIndex] = paletteIndex;
   }
-  return encode(
-    { width, height, channels: 1, data: indices, palette: PALETTE },
-    { zlib: { level: 6 } },
-  );
+  return encode({ width, height, channels: 1, data: indices, palette: PALETTE });
 }

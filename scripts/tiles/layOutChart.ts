@@ -47,6 +47,7 @@ export function layOutChart(shoreline: Shoreline, zoom: number): ChartLayout {
   const waterPath = createRingPath(rings);
   const isWater = ([x, y]: ChartPoint) => context.isPointInPath(waterPath, x, y, 'evenodd');
 
+  const shoreEdges = createEdgeIndex(rings, grid, LINE_MARGIN_PT);
   const nearbyShoreEdges = createEdgeIndex(rings, grid, SHORE_MARGIN_PT);
   const hasTile = ({ path, box }: Tile) =>
     zoom <= FULL_COVERAGE_MAX_ZOOM || nearbyShoreEdges.has(path) || isWater([box.minX, box.minY]);
@@ -54,6 +55,7 @@ export function layOutChart(shoreline: Shoreline, zoom: number): ChartLayout {
   const labels = placeLabels(shoreline.labels, {
     grid,
     isWater,
+    isNearShore: (box) => grid.listTiles(box).some(({ path }) => shoreEdges.has(path)),
     isDrawable: (box) => isBoxInside(box, grid.coverage) && grid.listTiles(box).every(hasTile),
     measureWidthPt({ kind, name }) {
       context.font = getLabelFont(kind);
@@ -65,7 +67,7 @@ export function layOutChart(shoreline: Shoreline, zoom: number): ChartLayout {
     coverage: grid.coverage,
     tiles: grid.listTiles(grid.coverage).filter(hasTile),
     waterPath,
-    shoreEdges: createEdgeIndex(rings, grid, LINE_MARGIN_PT),
+    shoreEdges,
     borderEdges: createEdgeIndex(projectLines(shoreline.cantonBorders), grid, LINE_MARGIN_PT),
     ferryEdges: createEdgeIndex(projectLines(shoreline.ferryLanes), grid, LINE_MARGIN_PT),
     labels,

@@ -35,6 +35,8 @@ export interface LabelSurface {
   grid: TileGrid;
   measureWidthPt: (label: Label) => number;
   isWater: (point: ChartPoint) => boolean;
+  /** False only where all of `box` is on one side of the shore. */
+  isNearShore: (box: ChartBox) => boolean;
   /** False where a part of `box` would be cut off. */
   isDrawable: (box: ChartBox) => boolean;
 }
@@ -51,11 +53,12 @@ function listCandidates(label: Label, surface: LabelSurface): PlacedLabel[] {
     const center = translate(anchor, offset);
     const [minX, minY] = translate(center, [-1, -1]);
     const [maxX, maxY] = translate(center, [1, 1]);
-    const waterSamples = SAMPLE_OFFSETS.filter((sample) =>
-      surface.isWater(translate(center, sample)),
-    );
-    const waterFraction = waterSamples.length / SAMPLE_OFFSETS.length;
-    return { label, center, box: { minX, minY, maxX, maxY }, waterFraction };
+    const box = { minX, minY, maxX, maxY };
+    const samples = surface.isNearShore(box)
+      ? SAMPLE_OFFSETS.map((sample) => translate(center, sample))
+      : [center];
+    const waterFraction = samples.filter(surface.isWater).length / samples.length;
+    return { label, center, box, waterFraction };
   });
 }
 

@@ -28,7 +28,7 @@ export function buildZones(
   definitions: readonly ZoneDefinition[] = loadZoneDefinitions(),
 ): Zone[] {
   const { islands, linthCanal } = loadChartFeatures();
-  const waterAreas = createWaterAreas(shoreline, linthCanal);
+  const waterAreas = createWaterAreas(shoreline, linthCanal, stations);
   const cantons = loadCantonAreas();
 
   return definitions.flatMap(({ id, lakes, within, except, downstreamSpeedLimitKmh, ...rule }) =>

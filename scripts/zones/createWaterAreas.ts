@@ -1,6 +1,19 @@
+import * as turf from '@turf/turf';
+import type { ShipStation } from '../../src/features/content/core';
+import { toLonLat } from '../../src/shared/geo/coordinates';
 import type { Lake, Shoreline } from '../../src/shared/map/shorelineSchema';
-import { bufferArea, createCorridor, subtractArea, toArea, type Area } from '../shoreline/areas';
+import {
+  bufferArea,
+  createCircle,
+  createCorridor,
+  subtractArea,
+  toArea,
+  uniteAreas,
+  type Area,
+} from '../shoreline/areas';
 import type { ChartFeatures } from '../shoreline/chartFeatures';
+
+const LANDING_RADIUS_M = 50;
 
 /** The areas of one water that its zones are cut from. */
 export interface WaterAreas {
@@ -9,6 +22,16 @@ export interface WaterAreas {
   grown: Area;
   /** Returns the water that is certainly further than `distanceM` from the shore. */
   getOpenWater: (distanceM: number) => Area;
+}
+
+/** A landing is on the water even where the shoreline errs by more than its accuracy. */
+function includeLandings(water: Area, stations: readonly ShipStation[]): Area {
+  const landings = stations
+    .map(toLonLat)
+    .filter((position) => !turf.booleanPointInPolygon(position, water))
+    .map((position) => createCircle(position, LANDING_RADIUS_M))
+    .filter((landing) => turf.booleanIntersects(landing, water));
+  return uniteAreas([water, ...landings]);
 }
 
 function createAreas(charted: Area, grown: Area, accuracyM: number): WaterAreas {
@@ -28,11 +51,14 @@ function createAreas(charted: Area, grown: Area, accuracyM: number): WaterAreas 
 export function createWaterAreas(
   { waters, accuracyM }: Pick<Shoreline, 'waters' | 'accuracyM'>,
   canal: ChartFeatures['linthCanal'],
+  stations: readonly ShipStation[],
 ): Record<Lake, WaterAreas> {
   const getChartedArea = (lake: Lake) => toArea(waters.filter((water) => water.lake === lake));
   const createLakeAreas = (lake: Lake) => {
     const charted = getChartedArea(lake);
-    return createAreas(charted, bufferArea(charted, accuracyM), accuracyM);
+    const lakeStations = stations.filter((station) => station.lake === lake);
+    const grown = includeLandings(bufferArea(charted, accuracyM), lakeStations);
+    return createAreas(charted, grown, accuracyM);
   };
   const zurich = createLakeAreas('zurich');
   const walen = createLakeAreas('walen');

@@ -1,9 +1,10 @@
 import * as turf from '@turf/turf';
 import type { ShipStation } from '../../src/features/content/core';
-import { toLonLat, type LonLat } from '../../src/shared/geo/coordinates';
+import { toLonLat } from '../../src/shared/geo/coordinates';
 import {
   bufferArea,
   COVERAGE_AREA,
+  createCircle,
   createCorridor,
   subtractArea,
   uniteAreas,
@@ -17,7 +18,6 @@ import type { Shape } from './zoneDefinitions';
 
 /** The borders come from the same generalised map as the default shoreline. */
 const CANTON_BORDER_ACCURACY_M = 50;
-const CIRCLE_VERTEX_COUNT = 32;
 
 export interface ShapeContext {
   water: WaterAreas;
@@ -25,10 +25,6 @@ export interface ShapeContext {
   stations: readonly ShipStation[];
   cantons: readonly CantonArea[];
   islands: ChartFeatures['islands'];
-}
-
-function createCircle(center: LonLat, radiusM: number): Area {
-  return turf.circle(center, radiusM, { units: 'meters', steps: CIRCLE_VERTEX_COUNT });
 }
 
 function getCantonArea(codes: readonly CantonArea['id'][], context: ShapeContext): Area {
