@@ -19,7 +19,7 @@ const SIMPLIFICATION_TOLERANCE_M = 2;
 const MIN_RING_AREA_M2 = 25;
 
 /** The longest distance by which an area is buffered in one step. */
-const MAX_SINGLE_STEP_M = 50;
+const MAX_SINGLE_STEP_M = 20;
 const STEP_TOLERANCE_M = 1;
 const CIRCLE_VERTEX_COUNT = 32;
 /** About 100 m. */
@@ -81,7 +81,7 @@ function bufferOnce(feature: Area | Feature<LineString>, distanceM: number): Are
 function bufferInSteps(area: Area, distanceM: number): Area {
   if (isEmpty(area)) return area;
   if (Math.abs(distanceM) <= MAX_SINGLE_STEP_M) return bufferOnce(area, distanceM);
-  const firstDistanceM = distanceM / 4;
+  const firstDistanceM = distanceM / 3;
   const smootherArea = simplifyArea(bufferInSteps(area, firstDistanceM), STEP_TOLERANCE_M);
   return isEmpty(smootherArea)
     ? smootherArea

@@ -32,7 +32,7 @@ function parseOptions() {
 void runCommand(() => {
   const { filePath, ...metadata } = parseOptions();
   const sourceText = convertShorelineFile(filePath, metadata);
-  console.log('Found both lakes. Computing the zones, which takes about a minute for swissTLM3D.');
+  console.log('Found both lakes. Computing the zones; a detailed shoreline can take a minute.');
   replaceLakeSource(LAKES_PATH, sourceText, generateContentFiles);
   console.log(
     `Replaced ${LAKES_PATH} (accuracy ${metadata.accuracyM} m, credit "${metadata.credit}") and ` +
