@@ -40,21 +40,21 @@ export function PointList({ selectedId, onSelect }: PointListProps) {
           />
         )}
         ListHeaderComponent={
-        <View style={styles.summary}>
-          <AppText variant="label" color="textSecondary" style={styles.summaryText}>
-            {`${t('points.list.pointCount', { count: matchingPoints.length })} · ${order}`}
-          </AppText>
-          {isOrderOutdated && (
-            <Button
-              variant="text"
-              icon="sort"
-              label={t('points.list.sortByDistance')}
-              onPress={sortFromPosition}
-              style={styles.sortButton}
-            />
-          )}
-        </View>
-}
+          <View style={styles.summary}>
+            <AppText variant="label" color="textSecondary" style={styles.summaryText}>
+              {`${t('points.list.pointCount', { count: matchingPoints.length })} · ${order}`}
+            </AppText>
+            {isOrderOutdated && (
+              <Button
+                variant="text"
+                icon="sort"
+                label={t('points.list.sortByDistance')}
+                onPress={sortFromPosition}
+                style={styles.sortButton}
+              />
+            )}
+          </View>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="map-search-outline"
@@ -74,7 +74,12 @@ export function PointList({ selectedId, onSelect }: PointListProps) {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   // As high as the sort button, so that the rows stay in place when it appears.
-  summary: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm, flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   summaryText: { flex: 1 },
   sortButton: { paddingHorizontal: spacing.xs },
   cards: { gap: spacing.sm, paddingTop: 0 },

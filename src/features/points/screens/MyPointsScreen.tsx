@@ -42,7 +42,11 @@ export function MyPointsScreen() {
     </>
   );
   return (
-    <Screen isFullWidth={hasPoints} title={t('menu.entries.MyPoints.title')} headerAction={<TransferButton />}>
+    <Screen
+      isFullWidth={hasPoints}
+      title={t('menu.entries.MyPoints.title')}
+      headerAction={<TransferButton />}
+    >
       {hasPoints ? (
         <SplitView list={listPane} detail={<PointPane pointId={selectedId} />} />
       ) : (
@@ -62,7 +66,13 @@ function EmptyList() {
         <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />
       )}
       {loadStatus === 'loaded' && (
-        <EmptyState icon="map-marker-star-outline" tone="point" title={t('points.list.empty')} message={t('points.list.emptyHint')} action={{ label: t('points.list.openMap'), onPress: () => showOnMap() }} />
+        <EmptyState
+          icon="map-marker-star-outline"
+          tone="point"
+          title={t('points.list.empty')}
+          message={t('points.list.emptyHint')}
+          action={{ label: t('points.list.openMap'), onPress: () => showOnMap() }}
+        />
       )}
     </ScrollContent>
   );

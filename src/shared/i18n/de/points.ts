@@ -71,7 +71,8 @@ export const points: typeof english = {
     button: 'GPX',
     title: 'Punkte exportieren oder importieren',
     description: 'Für ein neues Handy oder einen Plotter',
-    explanation: 'Eine GPX-Datei bringt deine Punkte auf ein neues Handy oder einen Plotter und Wegpunkte hierher. Ein Import verändert keinen deiner Punkte.',
+    explanation:
+      'Eine GPX-Datei bringt deine Punkte auf ein neues Handy oder einen Plotter und Wegpunkte hierher. Ein Import verändert keinen deiner Punkte.',
     export: 'Alle Punkte exportieren',
     import: 'GPX-Datei importieren',
     exporting: 'Export läuft …',

@@ -67,7 +67,8 @@ export const points = {
     button: 'GPX',
     title: 'Export or import points',
     description: 'For a new phone, or a plotter',
-    explanation: 'A GPX file takes your points to a new phone or a plotter, and brings waypoints here. An import never changes a point that you already have.',
+    explanation:
+      'A GPX file takes your points to a new phone or a plotter, and brings waypoints here. An import never changes a point that you already have.',
     export: 'Export all points',
     import: 'Import a GPX file',
     exporting: 'Exporting …',
