@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import type { UserPoint } from '../../src/features/points/core';
 import { getDestination } from '../../src/shared/geo/measure';
 import type { FakeServices } from '../fakes/fakeServices';
@@ -14,6 +15,12 @@ const nearPoint = createPoint(0, {
   ...getDestination(OPEN_WATER, 500, 90),
 });
 const farPoint = createPoint(1, { name: 'Far bay', ...getDestination(OPEN_WATER, 3000, 90) });
+
+function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+}
+
+beforeEach(() => setWindowSize(390, 844));
 
 function renderWithPoints(...points: UserPoint[]) {
   return renderApp({ services: createServicesWithPoints(points) });
@@ -185,6 +192,17 @@ describe('My Points', () => {
     expect(services.map.cameraMoves.at(-1).center).toMatchObject({ lon: nearPoint.lon });
     expect(screen.getByLabelText('Distance: 500 m')).toBeOnTheScreen();
     expect(screen.getByLabelText('True bearing: 090° E')).toBeOnTheScreen();
+  });
+
+  it('shows a tapped point beside the list on a tablet', async () => {
+    setWindowSize(1180, 820);
+    await renderWithPoints(nearPoint);
+    await pressButton('My Points');
+
+    await pressButton(/Near bay/);
+
+    expect(screen.getByRole('heading', { name: 'Near bay' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search names and notes')).toBeOnTheScreen();
   });
 
   it('saves the position of the moment of the tap, although the boat moves on', async () => {

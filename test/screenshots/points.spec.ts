@@ -5,7 +5,7 @@ import { captureScreens } from './captureScreens';
 /** Sample points in open water; they state nothing about the lake. */
 const SAMPLE_GPX = `<gpx>
 <wpt lat="47.2262" lon="8.7121"><time>2026-08-14T15:00:00Z</time><name>Swim stop</name><desc>Bring the ladder</desc><sym>Swimming Area</sym></wpt>
-<wpt lat="47.2338" lon="8.7352"><time>2026-07-30T19:00:00Z</time><name>Sunset anchorage</name><desc>Our evening spot in July.
+<wpt lat="47.2308" lon="8.7352"><time>2026-07-30T19:00:00Z</time><name>Sunset anchorage</name><desc>Our evening spot in July.
 Leave before dark.</desc><sym>Anchor</sym></wpt>
 <wpt lat="47.2441" lon="8.6702"><time>2026-06-06T09:00:00Z</time><name>Lost mooring line</name><sym>Danger Area</sym></wpt>
 <wpt lat="47.2215" lon="8.8105"><time>2026-05-17T11:00:00Z</time><name>Birthday lunch with the whole crew and everyone's grandparents and cousins</name><sym>Restaurant</sym></wpt>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { DetailHeader } from '../../../shared/components/DetailHeader';
+import { IconButton } from '../../../shared/components/IconButton';
 import { StatRow } from '../../../shared/components/StatRow';
 import { spacing } from '../../../shared/design/tokens';
 import { formatLatLon, type LatLon } from '../../../shared/geo/coordinates';
@@ -31,22 +31,28 @@ export function PointDetail({ pointId }: PointDetailProps) {
   const category = t(`points.categories.${point.category}`);
   return (
     <View style={styles.detail}>
-      <DetailHeader
-        {...MARKER_STYLES[point.category]}
-        title={point.name}
-        subtitle={`${category} · ${formatCreationDate(point, language)}`}
-      />
+      <View style={styles.header}>
+        <View style={styles.title}>
+          
+          <DetailHeader
+            {...MARKER_STYLES[point.category]}
+            title={point.name}
+            subtitle={`${category} · ${formatCreationDate(point, language)}`}
+          />
+        </View>
+        <IconButton
+          variant="tinted"
+          tone="primary"
+          icon="pencil-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('PointEditor', { pointId })}
+        />
+      </View>
       <CourseStats target={point} />
       <Card>
         {point.note.trim() !== '' && <DetailField label={t('points.note')} text={point.note} />}
         <DetailField label={t('points.coordinates')} text={formatLatLon(point)} />
       </Card>
-      <Button
-        variant="tinted"
-        icon="pencil-outline"
-        label={t('common.edit')}
-        onPress={() => navigation.navigate('PointEditor', { pointId })}
-      />
     </View>
   );
 }
@@ -91,5 +97,7 @@ function DetailField({ label, text }: { label: string; text: string }) {
 
 const styles = StyleSheet.create({
   detail: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   field: { gap: 2 },
 });

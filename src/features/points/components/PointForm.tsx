@@ -31,11 +31,11 @@ export function PointForm({ ref, draft, errors, isNew, onChange }: PointFormProp
   const fieldOffsets = useRef({ name: 0, note: 0 });
   const focusedField = useRef<FieldName | null>(null);
 
-  useImperativeHandle(ref, () => ({ revealField }));
-
   function revealField(field: FieldName) {
     scrollView.current?.scrollTo({ y: fieldOffsets.current[field] });
   }
+
+  useImperativeHandle(ref, () => ({ revealField }));
 
   function revealFocusedField() {
     if (focusedField.current) revealField(focusedField.current);

@@ -19,7 +19,7 @@ interface PointListProps {
 export function PointList({ selectedId, onSelect }: PointListProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { matchingPoints, position, isSortedByDistance, isOrderOutdated, sortFromPosition } =
+  const { matchingPoints, distanceOrigin, isSortedByDistance, isOrderOutdated, sortFromPosition } =
     usePointList(useDeferredValue(query));
 
   const order = t(isSortedByDistance ? 'points.list.nearestFirst' : 'points.list.newestFirst');
@@ -34,7 +34,7 @@ export function PointList({ selectedId, onSelect }: PointListProps) {
         renderItem={({ item }) => (
           <PointCard
             point={item}
-            distanceM={position && getDistanceM(position, item)}
+            distanceM={distanceOrigin && getDistanceM(distanceOrigin, item)}
             isSelected={item.id === selectedId}
             onPress={onSelect}
           />

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { getDistanceM, sortByDistance } from '../../../shared/geo/measure';
+import { useCoarsePosition } from '../../position';
 import { searchPoints } from '../services/pointList';
-import { useLivePosition } from './useLivePosition';
+import { MIN_MOVE_M, useLivePosition } from './useLivePosition';
 import { usePoints } from './usePointsStore';
 
 /** After a move of this distance the list offers to sort again. */
@@ -14,6 +15,7 @@ const OUTDATED_ORDER_DISTANCE_M = 200;
 export function usePointList(query: string) {
   const points = usePoints();
   const position = useLivePosition();
+  const lastKnownPosition = useCoarsePosition(MIN_MOVE_M);
   const [sortOrigin, setSortOrigin] = useState(position);
 
   const sortedPoints = useMemo(
@@ -24,7 +26,8 @@ export function usePointList(query: string) {
 
   return {
     matchingPoints,
-    position,
+    // Distances neither appear nor vanish by themselves, as that would change the rows' heights.
+    distanceOrigin: sortOrigin && lastKnownPosition,
     isSortedByDistance: sortOrigin !== null,
     isOrderOutdated:
       position !== null &&

@@ -14,7 +14,7 @@ export type RemarkKind = (typeof REMARK_KINDS)[number];
 
 export interface Remark {
   kind: RemarkKind;
-  /** The waypoint's place in the file, from 1. */
+  /** The waypoint's index in the file, counted from 1. */
   waypointNumber: number;
   /** Empty when the waypoint has no readable name. */
   name: string;
