@@ -7,6 +7,12 @@ import { OPEN_WATER } from '../fakes/fixes';
 import { createPoint, createServicesWithPoints } from '../fakes/points';
 import { flushEffects, pressButton, pressByRole, pressTab, renderApp } from './renderApp';
 
+// The real sheet needs native view handles, which the test renderer does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
 const EMPTY_STATE = 'No points yet — long-press the map to add one.';
 
 const nearPoint = createPoint(0, {

@@ -33,7 +33,6 @@ export function PointDetail({ pointId }: PointDetailProps) {
     <View style={styles.detail}>
       <View style={styles.header}>
         <View style={styles.title}>
-          
           <DetailHeader
             {...MARKER_STYLES[point.category]}
             title={point.name}

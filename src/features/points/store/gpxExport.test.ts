@@ -58,6 +58,12 @@ it('brings every field of any valid point to another device unchanged', async ()
   );
 });
 
+it('brings back a note that consists of escaped characters only', async () => {
+  const point = createPoint(0, { note: '<&\r"'.repeat(500) });
+
+  expect(await transferPoints([point])).toEqual([point]);
+});
+
 it('keeps two points apart that differ only in their id', async () => {
   const twins = createPoints(2, { name: 'Buoy', lat: 47.2, lon: 8.7 });
 

@@ -102,6 +102,7 @@ describe('the report', () => {
     ['invalidPosition', createWaypoint('', 'lat="47.2"')],
     ['damaged', createWaypoint('<name>Fish & chips</name>')],
     ['damaged', createWaypoint('<desc>a <b>bold</b> word</desc>')],
+    ['damaged', createWaypoint('<desc>depth < 3 m</desc>')],
     ['duplicate', createWaypoint('<name>First</name>')],
   ])('gives the reason %s for %s, and imports the rest', async (kind, waypoint) => {
     const gpx = createGpx(createWaypoint('<name>First</name>'), waypoint);

@@ -2,7 +2,7 @@ import { EntityDecoder } from '@nodable/entities';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { LatLon } from '../../../../shared/geo/coordinates';
-import type { PointCategory } from '../pointSchema';
+import { MAX_NOTE_LENGTH, type PointCategory } from '../pointSchema';
 import { replaceNonXmlCharacters } from '../pointText';
 import { findCategory } from './gpxSymbols';
 import type { RawWaypoint } from './readGpxOutline';
@@ -28,7 +28,7 @@ const parser = new XMLParser({
   parseTagValue: false,
   trimValues: false,
   // The default decoder leaves numeric references such as "&#228;" as they are.
-  entityDecoder: new EntityDecoder(),
+  entityDecoder: new EntityDecoder({ limit: { maxExpandedLength: MAX_NOTE_LENGTH } }),
   jPath: false,
 });
 
