@@ -53,15 +53,15 @@ export function StationSummary({ stationId }: StationSummaryProps) {
           action={operatorAction}
         />
       )}
+      {next && getCoverageStatus(schedule, day) === 'provisional' && (
+        <ProvisionalNotice operator={schedule.operator} />
+      )}
       {laterDepartures.length > 0 && (
         <ListGroup>
           {laterDepartures.slice(0, LATER_DEPARTURE_COUNT).map((departure, rowIndex) => (
             <DepartureRow key={`${departure.time} ${rowIndex}`} departure={departure} />
           ))}
         </ListGroup>
-      )}
-      {next && getCoverageStatus(schedule, day) === 'provisional' && (
-        <ProvisionalNotice operator={schedule.operator} />
       )}
       <Button
         variant="tinted"
