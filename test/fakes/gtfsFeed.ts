@@ -33,7 +33,7 @@ export const FEED_TABLES: FeedTables = {
   ],
 };
 
-export function quoteRow(row: string): string {
+function quoteRow(row: string): string {
   return `"${row.replaceAll(',', '","')}"`;
 }
 

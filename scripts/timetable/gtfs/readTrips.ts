@@ -50,7 +50,7 @@ const stopRowSchema = z.object({
   didok: z.string().optional(),
 });
 
-export interface FeedCall {
+interface FeedCall {
   didok: string;
   stopName: string;
   /** Seconds after the trip's first departure. */
