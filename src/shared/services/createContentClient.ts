@@ -21,6 +21,13 @@ interface ContentClientOptions {
   clock: Clock;
 }
 
+/** Expo's fetch can drop its abort listener after a native error and leave a read pending. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
+}
+
 export function createContentClient({
   contentUrl,
   fetch,
@@ -69,12 +76,18 @@ export function createContentClient({
       let cancelTimeout = clock.startTimer(IDLE_TIMEOUT_MS, abortRequest);
       request.signal?.addEventListener('abort', abortRequest);
       if (request.signal?.aborted) abortRequest();
+
+      function handleChunk(receivedBytes: number) {
+        cancelTimeout();
+        cancelTimeout = clock.startTimer(IDLE_TIMEOUT_MS, abortRequest);
+        request.onProgress?.(receivedBytes);
+      }
+
       try {
-        return await receiveFile(request, controller.signal, (receivedBytes) => {
-          cancelTimeout();
-          cancelTimeout = clock.startTimer(IDLE_TIMEOUT_MS, abortRequest);
-          request.onProgress?.(receivedBytes);
-        });
+        return await Promise.race([
+          receiveFile(request, controller.signal, handleChunk),
+          rejectOnAbort(controller.signal),
+        ]);
       } catch (error) {
         abortRequest();
         if (error instanceof ContentError) throw error;
