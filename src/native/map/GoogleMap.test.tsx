@@ -1,8 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import Constants from 'expo-constants';
+import { act, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 import NativeMapView, { Circle, Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
 import { createMarker } from '../../../test/map/mapFixtures';
+import {
+  emitMapEvent,
+  findMarker,
+  getMapProps,
+  listProps,
+  renderGoogleMap,
+} from '../../../test/map/renderGoogleMap';
 import {
   CENTER,
   POLYGON,
@@ -12,7 +18,6 @@ import {
 } from '../../../test/map/renderMapView';
 import { nightChartColors } from '../../shared/design/chartColors';
 import { DAY_MARKER_IMAGES } from './dayMarkerImages';
-import { getProviderMap } from './getProviderMap';
 import { GoogleMap } from './GoogleMap';
 
 // The library's JavaScript runs as it is; only its native side is replaced.
@@ -21,7 +26,6 @@ jest.mock('react-native-maps/src/decorateMapComponent', () => {
   jest.requireActual('react-native').UIManager.hasViewManagerConfig = () => true;
   return jest.requireActual('react-native-maps/src/decorateMapComponent');
 });
-jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 
 const animateCamera = jest.spyOn(NativeMapView.prototype, 'animateCamera').mockImplementation();
 const setCamera = jest.spyOn(NativeMapView.prototype, 'setCamera').mockImplementation();
@@ -32,26 +36,6 @@ const isIos = Platform.OS === 'ios';
 const COORDINATE = { latitude: CENTER.lat, longitude: CENTER.lon };
 const EDGE = { id: 'edge', lines: [POLYGON.ring], color: 'purple', width: 2, isDashed: true };
 const MARKER = createMarker('port', CENTER);
-
-const getMapProps = () => screen.UNSAFE_getByType(NativeMapView).props;
-const listProps = (type: Parameters<typeof screen.UNSAFE_queryAllByType>[0]) =>
-  screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
-const findMarker = (id: string) => listProps(Marker).find(({ identifier }) => identifier === id);
-
-/** Sends an event from the native map view, through the library's own handlers. */
-async function emitMapEvent(name: string, nativeEvent = {}) {
-  const hostView = screen.root.find(
-    (node) => `${node.type}`.startsWith('RNMaps') && 'onMapReady' in node.props,
-  );
-  await act(async () => fireEvent(hostView, name, { nativeEvent }));
-}
-
-async function renderGoogleMap(scene: Parameters<typeof renderMapView>[0] = {}) {
-  const result = renderMapView(scene, { ProviderMap: GoogleMap });
-  await emitMapEvent('mapReady');
-  await emitMapEvent('mapLoaded');
-  return result;
-}
 
 async function renderOfflineMap() {
   const result = await renderGoogleMap({ tileOverlay: TILE_OVERLAY, polygons: [POLYGON] });
@@ -65,18 +49,6 @@ function finishMoveAt(latitude: number, longitude: number, zoom: number) {
 }
 
 afterEach(() => jest.clearAllMocks());
-
-describe('getProviderMap', () => {
-  it.each([
-    [undefined, null],
-    [{ ios: !isIos, android: isIos }, null],
-    [{ [Platform.OS]: true }, GoogleMap],
-  ])('needs the key of this platform: %j', (hasGoogleMapsKey, expectedMap) => {
-    Constants.expoConfig!.extra = { hasGoogleMapsKey };
-
-    expect(getProviderMap()).toBe(expectedMap);
-  });
-});
 
 describe('the map view', () => {
   it('is a north-up Google map at the initial camera', async () => {
