@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { createStyleHook } from '../design/theme';
-import { spacing } from '../design/tokens';
+import { radii, spacing } from '../design/tokens';
 import type { MapCamera, MapPadding } from './mapTypes';
 import { getScaleBar } from './scaleBar';
 
@@ -27,20 +27,27 @@ export function MapFooter({ camera, padding, attribution, hasProviderLogo }: Map
   const insets = {
     left: padding.left + spacing.md,
     right: padding.right + CONTROL_COLUMN_WIDTH,
-    bottom: padding.bottom + spacing.xs + (hasProviderLogo ? PROVIDER_LOGO_HEIGHT : 0),
+    bottom: padding.bottom + spacing.sm + (hasProviderLogo ? PROVIDER_LOGO_HEIGHT : 0),
   };
   return (
     <View style={[styles.footer, insets]}>
-      <View accessible role="img" aria-label={t('chart.scale', { distance: label })}>
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('chart.scale', { distance: label })}
+        style={[styles.backing, styles.scale]}
+      >
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </AppText>
         <View style={[styles.bar, { width }]} />
       </View>
       {attribution && (
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {attribution}
-        </AppText>
+        <View style={styles.backing}>
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {attribution}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -50,9 +57,15 @@ const useStyles = createStyleHook((colors) => ({
   footer: {
     position: 'absolute',
     alignItems: 'flex-start',
-    gap: spacing.xs,
+    gap: 2,
     pointerEvents: 'none',
   },
-  label: { marginLeft: 6, marginBottom: -spacing.xs },
-  bar: { height: 7, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
+  backing: {
+    paddingHorizontal: 6,
+    borderRadius: radii.sm,
+    backgroundColor: colors.background,
+    opacity: 0.9,
+  },
+  scale: { flexDirection: 'row-reverse', alignItems: 'center', gap: 6 },
+  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
 }));

@@ -88,7 +88,7 @@ export const ChartCanvas = memo(function ChartCanvas(props: ChartCanvasProps) {
             viewport={props.viewport}
           />
           <ChartLabels
-            labels={shoreline.labels}
+            shoreline={shoreline}
             markers={markers}
             selectedMarkerId={selectedMarkerId}
             viewport={props.viewport}

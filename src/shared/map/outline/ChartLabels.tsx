@@ -11,14 +11,14 @@ const HALO_WIDTH = 3;
 const BASELINE_SHIFT_EM = 0.36;
 
 interface ChartLabelsProps {
-  labels: Shoreline['labels'];
+  shoreline: Shoreline;
   markers: readonly MapMarker[];
   selectedMarkerId: string | null;
   viewport: Viewport;
 }
 
 export const ChartLabels = memo(function ChartLabels({
-  labels,
+  shoreline,
   markers,
   selectedMarkerId,
   viewport,
@@ -26,7 +26,7 @@ export const ChartLabels = memo(function ChartLabels({
   const { chartColors } = useTheme();
   const obstacles = markers.map((marker) => getMarkerRectangle(marker, viewport, selectedMarkerId));
 
-  return layoutLabels(labels, viewport, obstacles).map(({ label, x, y }) => {
+  return layoutLabels(shoreline, viewport, obstacles).map(({ label, x, y }) => {
     const font = LABEL_FONTS[label.kind];
     const textProps = { ...font, x, y: y + font.fontSize * BASELINE_SHIFT_EM };
     const isWater = label.kind === 'water';

@@ -8,6 +8,7 @@ import type { Shoreline } from '../shorelineSchema';
 import { createBasePaths, createPolygonPaths, createPolylinePaths } from './chartPaths';
 
 const GRATICULE_OPACITY = 0.14;
+const OUTSIDE_COVERAGE_OPACITY = 0.16;
 const WIDENED_CANAL_WIDTH = 1.6;
 /** Below this zoom the zones' edges get thinner, since the zones are only a few points wide. */
 const FULL_LINE_WIDTH_ZOOM = 13;
@@ -61,6 +62,12 @@ export const ChartShapes = memo(function ChartShapes({
         strokeDasharray={LINE_STYLES.ferryLane.dashPattern}
       />
       <Path d={basePaths.land} fill={chartColors.land} fillRule="evenodd" />
+      <Path
+        d={basePaths.outsideCoverage}
+        fill={chartColors.cantonBorder}
+        fillOpacity={OUTSIDE_COVERAGE_OPACITY}
+        fillRule="evenodd"
+      />
       <Path
         d={basePaths.cantonBorders}
         stroke={chartColors.cantonBorder}

@@ -1,3 +1,5 @@
+import type { LonLat } from '../../geo/coordinates';
+import { COVERAGE_BOX } from '../../geo/coverage';
 import type { Viewport } from '../camera/viewport';
 import type { MapPolygon, MapPolyline } from '../mapTypes';
 import type { Shoreline } from '../shorelineSchema';
@@ -6,6 +8,18 @@ import { createLinePath, createRingPath } from './svgPath';
 
 /** Below this zoom the canal is narrower than the strokes of its two banks. */
 const CANAL_TRUE_WIDTH_ZOOM = 13.5;
+
+const COVERAGE_RING: LonLat[] = [
+  [COVERAGE_BOX.minLon, COVERAGE_BOX.minLat],
+  [COVERAGE_BOX.maxLon, COVERAGE_BOX.minLat],
+  [COVERAGE_BOX.maxLon, COVERAGE_BOX.maxLat],
+  [COVERAGE_BOX.minLon, COVERAGE_BOX.maxLat],
+];
+
+/** Returns all of `viewport` but `path`, for the even-odd rule. */
+function invertPath(path: string, { width, height }: Viewport): string {
+  return `M0 0H${width}V${height}H0Z${path}`;
+}
 
 export function createWaterPath(waters: Shoreline['waters'], viewport: Viewport): string {
   return createRingPath(
@@ -19,8 +33,8 @@ export function createBasePaths(shoreline: Shoreline, viewport: Viewport) {
   const canals = shoreline.waters.filter(({ lake }) => lake === 'linth');
   return {
     water,
-    /** The whole viewport with the waters cut out by the even-odd rule. */
-    land: `M0 0H${viewport.width}V${viewport.height}H0Z${water}`,
+    land: invertPath(water, viewport),
+    outsideCoverage: invertPath(createRingPath([COVERAGE_RING], viewport), viewport),
     widenedCanal: viewport.zoom < CANAL_TRUE_WIDTH_ZOOM ? createWaterPath(canals, viewport) : '',
     graticule: createLinePath(createGraticule(viewport), viewport),
     cantonBorders: createLinePath(shoreline.cantonBorders, viewport),
