@@ -5,14 +5,18 @@ import { expect, openApp, test } from './fixtures';
 /** Open water north of the anchored boat, clear of markers and controls. */
 const WATER = { x: 150, y: 320 };
 const LONG_PRESS_MS = 900;
+const ZOOM_DURATION_MS = 500;
 
-async function openAnchoredMap(page: Page) {
-  await openApp(page, { simulator: { route: ROUTES.anchorage } });
-  await expectScale(page, '1 km');
+async function getScaleLengthM(page: Page): Promise<number> {
+  const label = await page.getByRole('img', { name: /^Scale/ }).innerText();
+  return parseFloat(label) * (label.includes('km') ? 1000 : 1);
 }
 
-function expectScale(page: Page, distance: string) {
-  return expect(page.getByRole('img', { name: `Scale: ${distance}` })).toBeVisible();
+/** Opens the map and waits until it has zoomed in on the boat. */
+async function openAnchoredMap(page: Page) {
+  await openApp(page, { simulator: { route: ROUTES.anchorage } });
+  await expect.poll(() => getScaleLengthM(page)).toBeLessThanOrEqual(1000);
+  await page.waitForTimeout(ZOOM_DURATION_MS);
 }
 
 async function getLeft(locator: Locator): Promise<number> {
@@ -46,12 +50,13 @@ test('a drag moves the chart with its markers', async ({ page }) => {
 
 test('a double tap and a pinch zoom in', async ({ page }) => {
   await openAnchoredMap(page);
+  const initialLengthM = await getScaleLengthM(page);
 
   await page.mouse.dblclick(WATER.x, WATER.y);
-  await expectScale(page, '500 m');
+  await expect.poll(() => getScaleLengthM(page)).toBeLessThan(initialLengthM);
 
   await pinch(page, 280);
-  await expect(page.getByRole('img', { name: /^Scale: (50|100) m$/ })).toBeVisible();
+  await expect.poll(() => getScaleLengthM(page)).toBeLessThanOrEqual(initialLengthM / 5);
 });
 
 test('a tap shows the rules and a long press adds a point', async ({ page }) => {

@@ -5,7 +5,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../src/shared/map/camera/worldCamera';
 import type { MapCamera, MapMarker } from '../../src/shared/map/mapTypes';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
-export const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Uniform in [min, max]; `fc.double` would cluster near 0. */
 export function createRangeArbitrary(min: number, max: number) {
