@@ -4,3 +4,4 @@ export * from './components/ZoneDetail';
 export * from './components/ZoneSwatch';
 export * from './hooks/useZoneOverlays';
 export * from './hooks/useZonesStore';
+export * from './services/formatShoreDistance';

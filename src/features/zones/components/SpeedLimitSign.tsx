@@ -1,36 +1,42 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
-import { createStyleHook } from '../../../shared/design/theme';
-import { radii } from '../../../shared/design/tokens';
-
-const SIGN_SIZE = 44;
+import { useTheme } from '../../../shared/design/theme';
 
 interface SpeedLimitSignProps {
   limitKmh: number;
+  size: number;
 }
 
-/** The square, red-framed sign of the waterways. Decorative: the text beside it has the limit. */
-export function SpeedLimitSign({ limitKmh }: SpeedLimitSignProps) {
-  const styles = useStyles();
+/** The square, red-framed sign of the waterways. Decorative: the banner's label has the limit. */
+export function SpeedLimitSign({ limitKmh, size }: SpeedLimitSignProps) {
+  const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.sign}>
-      <AppText variant="title" isTabular allowFontScaling={false}>
-        {limitKmh}
-      </AppText>
+    <View
+      aria-hidden
+      style={[
+        styles.plate,
+        { minWidth: size, height: size, borderRadius: size / 5, backgroundColor: colors.surface },
+      ]}
+    >
+      <View
+        style={[
+          styles.frame,
+          { borderWidth: size / 12, borderRadius: size / 7, borderColor: colors.danger },
+        ]}
+      >
+        <AppText
+          variant="title"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
+        >
+          {limitKmh}
+        </AppText>
+      </View>
     </View>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  sign: {
-    minWidth: SIGN_SIZE,
-    height: SIGN_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 4,
-    borderColor: colors.danger,
-    borderRadius: radii.sm,
-    backgroundColor: colors.surface,
-    boxShadow: `0px 0px 0px 2px ${colors.surface}`,
-  },
-}));
+const styles = StyleSheet.create({
+  plate: { padding: 2 },
+  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../../shared/components/IconTile';
 import { selectText } from '../../../shared/i18n/language';
 import { useLanguage } from '../../../shared/i18n/useLanguage';
 import { useSetting } from '../../settings';
 import { useAnnouncements } from '../hooks/useAnnouncements';
 import { useZoneName } from '../hooks/useZoneName';
 import { useZonesStore } from '../hooks/useZonesStore';
-import { SpeedLimitSign } from './SpeedLimitSign';
-import { ZoneBanner, type ZoneBannerProps } from './ZoneBanner';
+import { ZoneBanner, type BannerContent } from './ZoneBanner';
 import { EXCLUSION_ICON, SPORT_ICONS } from './zoneIcons';
 
-function useExclusionBanner(): ZoneBannerProps | null {
+function useExclusionBanner(): BannerContent | null {
   const { t } = useTranslation();
   const getZoneName = useZoneName();
   const zone = useZonesStore((state) => state.exclusionZone);
   if (!zone) return null;
   return {
     tone: 'danger',
-    symbol: <IconTile icon={EXCLUSION_ICON} tone="danger" />,
+    symbol: EXCLUSION_ICON,
     title: t('zones.banner.exclusionTitle'),
     message: zone.isApproximate
       ? t('zones.banner.approximateMessage', { name: getZoneName(zone) })
@@ -25,7 +23,7 @@ function useExclusionBanner(): ZoneBannerProps | null {
   };
 }
 
-function useSpeedBanner(): ZoneBannerProps | null {
+function useSpeedBanner(): BannerContent | null {
   const { t } = useTranslation();
   const getZoneName = useZoneName();
   const zone = useZonesStore((state) => (state.isSpeedWarningOn ? state.speedZone : null));
@@ -33,13 +31,13 @@ function useSpeedBanner(): ZoneBannerProps | null {
   if (!zone || limitKmh === null) return null;
   return {
     tone: 'danger',
-    symbol: <SpeedLimitSign limitKmh={limitKmh} />,
+    symbol: limitKmh,
     title: t('zones.banner.speedTitle'),
     message: t('zones.banner.speedMessage', { name: getZoneName(zone), limitKmh }),
   };
 }
 
-function useSportBanner(): ZoneBannerProps | null {
+function useSportBanner(): BannerContent | null {
   const { t } = useTranslation();
   const getZoneName = useZoneName();
   const zone = useZonesStore((state) => state.sportBanZone);
@@ -47,13 +45,13 @@ function useSportBanner(): ZoneBannerProps | null {
   if (!zone || sport === 'none') return null;
   return {
     tone: 'sport',
-    symbol: <IconTile icon={SPORT_ICONS[sport]} tone="sport" />,
+    symbol: SPORT_ICONS[sport],
     title: t(`zones.banner.sportTitle.${sport}`),
     message: getZoneName(zone),
   };
 }
 
-function useNoticeBanner(): ZoneBannerProps | null {
+function useNoticeBanner(): BannerContent | null {
   const language = useLanguage();
   const getZoneName = useZoneName();
   const zone = useZonesStore((state) => (state.isNoticeDismissed ? null : state.noticeZone));
@@ -61,14 +59,17 @@ function useNoticeBanner(): ZoneBannerProps | null {
   if (zone?.entryNotice === undefined) return null;
   return {
     tone: 'primary',
-    symbol: <IconTile icon="information-outline" />,
+    symbol: 'information-outline',
     title: getZoneName(zone),
     message: selectText(language, zone.entryNotice, zone.entryNoticeEn),
     onDismiss: dismissNotice,
   };
 }
 
-/** The active warnings, most urgent first. The parent provides the gap between them. */
+/**
+ * The active warnings, most urgent first. Later ones shrink to their title, so that the boat stays
+ * in view; a notice keeps its text and can be dismissed instead. The parent provides the gap.
+ */
 export function ZoneBanners() {
   const banners = [
     useExclusionBanner(),
@@ -79,8 +80,8 @@ export function ZoneBanners() {
   useAnnouncements(banners.map(({ title, message }) => `${title}. ${message}`));
   return (
     <>
-      {banners.map((banner) => (
-        <ZoneBanner key={banner.title} {...banner} />
+      {banners.map((banner, index) => (
+        <ZoneBanner key={banner.title} {...banner} isCompact={index > 0 && !banner.onDismiss} />
       ))}
     </>
   );

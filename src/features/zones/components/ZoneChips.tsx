@@ -3,7 +3,7 @@ import { MapChip } from '../../../shared/components/MapChip';
 import { useSetting } from '../../settings';
 import { useZoneName } from '../hooks/useZoneName';
 import { useZonesStore } from '../hooks/useZonesStore';
-import { EXCLUSION_ICON, SPORT_ICONS } from './zoneIcons';
+import { SPORT_ICONS } from './zoneIcons';
 
 interface ZoneChipsProps {
   /** Opens the rules at the boat's position. */
@@ -14,15 +14,13 @@ function CurrentZoneChip({ onPress }: ZoneChipsProps) {
   const { t } = useTranslation();
   const getZoneName = useZoneName();
   const sport = useSetting('sport');
-  const exclusionZone = useZonesStore((state) => state.exclusionZone);
+  const isInExclusionZone = useZonesStore((state) => state.exclusionZone !== null);
   const speedZone = useZonesStore((state) => state.speedZone);
   const limitKmh = useZonesStore((state) => state.speedLimitKmh);
   const sportBanZone = useZonesStore((state) => state.sportBanZone);
 
-  if (exclusionZone) {
-    const label = getZoneName(exclusionZone);
-    return <MapChip icon={EXCLUSION_ICON} tone="danger" label={label} onPress={onPress} />;
-  }
+  // The banner names an exclusion zone, and no limit in it is of any use.
+  if (isInExclusionZone) return null;
   if (speedZone) {
     const isInner = speedZone.shoreBand === 'inner';
     const name = isInner ? t('zones.chip.shortestRoute') : getZoneName(speedZone);

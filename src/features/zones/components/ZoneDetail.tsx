@@ -5,14 +5,12 @@ import { Card } from '../../../shared/components/Card';
 import { DetailHeader } from '../../../shared/components/DetailHeader';
 import { spacing } from '../../../shared/design/tokens';
 import { formatLatLon, type LatLon } from '../../../shared/geo/coordinates';
-import { formatDistance } from '../../../shared/geo/units';
 import { useContentStore } from '../../content';
 import { useZonesStore } from '../hooks/useZonesStore';
+import { formatShoreDistance } from '../services/formatShoreDistance';
 import { getSpotRules } from '../services/spotRules';
 import { RuleCard } from './RuleCard';
 import { RuleNote } from './RuleNote';
-
-const DISTANCE_STEP_M = 10;
 
 const EMPTY_SPOT_ICONS = { land: 'terrain', outsideCoverage: 'map-marker-off-outline' } as const;
 
@@ -47,7 +45,7 @@ export function ZoneDetail({ position }: ZoneDetailProps) {
   const subtitle = shore?.lake
     ? t('zones.detail.subtitle', {
         lake: t(`common.lakes.${shore.lake}`),
-        distance: formatDistance(Math.ceil(shore.distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M),
+        distance: formatShoreDistance(shore.distanceM),
       })
     : t('zones.detail.atShore');
 

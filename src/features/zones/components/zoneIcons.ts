@@ -4,7 +4,7 @@ import type { Sport } from '../../content/core';
 export const EXCLUSION_ICON: IconName = 'cancel';
 
 export const SPORT_ICONS: Record<Sport, IconName> = {
-  windsurf: 'sail-boat',
+  windsurf: 'surfing',
   kite: 'kitesurfing',
   wakeboard: 'ski-water',
 };

@@ -34,7 +34,7 @@ export const zones: typeof english = {
   },
   detail: {
     title: 'Regeln an dieser Stelle',
-    subtitle: '{{lake}} · ≈ {{distance}} vom Ufer',
+    subtitle: '{{lake}} · {{distance}} vom Ufer',
     atShore: 'Am Ufer',
     noZone: {
       title: 'Hier ist keine Zone verzeichnet',

@@ -31,7 +31,7 @@ export const zones = {
   },
   detail: {
     title: 'Rules at this spot',
-    subtitle: '{{lake}} · ≈ {{distance}} from shore',
+    subtitle: '{{lake}} · {{distance}} from shore',
     atShore: 'At the shore',
     noZone: {
       title: 'No zone charted here',
