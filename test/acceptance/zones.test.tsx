@@ -144,6 +144,15 @@ describe('rules at a tapped spot', () => {
     expect(screen.getByText(/are not all charted/)).toBeOnTheScreen();
   });
 
+  it('lead to the regulations where no zone is charted', async () => {
+    const { services } = await renderApp();
+    await tapMap(services, OPEN_WATER);
+
+    await pressButton('Read the regulations');
+
+    expect(screen.getByText('Rules of way')).toBeOnTheScreen();
+  });
+
   it("give a temporary zone's dates", async () => {
     const zones = [createExclusion({ validFrom: '2027-01-10', validTo: '2027-01-12' })];
     const { services } = await renderApp({ bundle: { zones } });

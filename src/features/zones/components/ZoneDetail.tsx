@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { DetailHeader } from '../../../shared/components/DetailHeader';
 import { spacing } from '../../../shared/design/tokens';
 import { formatLatLon, type LatLon } from '../../../shared/geo/coordinates';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useContentStore } from '../../content';
 import { useZonesStore } from '../hooks/useZonesStore';
 import { formatShoreDistance } from '../services/formatShoreDistance';
@@ -21,6 +23,7 @@ interface ZoneDetailProps {
 /** Every charted rule at `position`. The parent provides scrolling and padding. */
 export function ZoneDetail({ position }: ZoneDetailProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const content = useContentStore((state) => state);
   const date = useZonesStore((state) => state.date);
   const spot = getSpotRules(content, position, date);
@@ -64,6 +67,11 @@ export function ZoneDetail({ position }: ZoneDetailProps) {
         <Card>
           <AppText variant="heading">{t('zones.detail.noZone.title')}</AppText>
           <AppText>{t('zones.detail.noZone.message')}</AppText>
+          <Button
+            variant="tinted"
+            label={t('zones.detail.noZone.action')}
+            onPress={() => navigation.navigate('Info')}
+          />
         </Card>
       )}
       {zones.some((zone) => zone.speedLimitKmh !== null) && (

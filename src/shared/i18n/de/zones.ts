@@ -17,7 +17,7 @@ export const zones: typeof english = {
   chip: {
     speedZone: '{{name}} · {{limitKmh}} km/h',
     shortestRoute: 'Nur kürzester Weg',
-    ahead: '{{limitKmh}}-km/h-Zone voraus',
+    ahead: 'Zone mit {{limitKmh}} km/h voraus',
   },
   rule: {
     noEntry: 'Befahren verboten',
@@ -38,7 +38,8 @@ export const zones: typeof english = {
     atShore: 'Am Ufer',
     noZone: {
       title: 'Hier ist keine Zone verzeichnet',
-      message: 'Die allgemeinen Verkehrsregeln gelten trotzdem. Du findest sie unter Mehr, Info.',
+      message: 'Die allgemeinen Verkehrsregeln gelten trotzdem.',
+      action: 'Vorschriften lesen',
     },
     land: {
       title: 'An Land',

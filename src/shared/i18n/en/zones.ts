@@ -35,7 +35,8 @@ export const zones = {
     atShore: 'At the shore',
     noZone: {
       title: 'No zone charted here',
-      message: 'The general rules of navigation still apply. You find them under More, Info.',
+      message: 'The general rules of navigation still apply.',
+      action: 'Read the regulations',
     },
     land: {
       title: 'On land',
