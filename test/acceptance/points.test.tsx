@@ -1,17 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import type { UserPoint } from '../../src/features/points/core';
 import { getDestination } from '../../src/shared/geo/measure';
 import type { FakeServices } from '../fakes/fakeServices';
 import { OPEN_WATER } from '../fakes/fixes';
 import { createPoint, createServicesWithPoints } from '../fakes/points';
+import { setWindowSize } from '../setWindowSize';
 import { flushEffects, pressButton, pressByRole, pressTab, renderApp } from './renderApp';
-
-// The real sheet needs native view handles, which the test renderer does not have.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 
 const EMPTY_STATE = 'No points yet — long-press the map to add one.';
 
@@ -21,12 +15,6 @@ const nearPoint = createPoint(0, {
   ...getDestination(OPEN_WATER, 500, 90),
 });
 const farPoint = createPoint(1, { name: 'Far bay', ...getDestination(OPEN_WATER, 3000, 90) });
-
-function setWindowSize(width: number, height: number) {
-  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-}
-
-beforeEach(() => setWindowSize(390, 844));
 
 function renderWithPoints(...points: UserPoint[]) {
   return renderApp({ services: createServicesWithPoints(points) });

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { createPaperTheme } from './libraryThemes';
 import { dayTheme, nightTheme, ThemeContext } from './theme';
 
@@ -11,7 +11,10 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ isNight, children }: ThemeProviderProps) {
   const theme = isNight ? nightTheme : dayTheme;
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  // Above the provider this is Paper's default. Importing MD3LightTheme instead would bundle every
+  // Paper component, because Paper's Babel plugin has no mapping for it.
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme, baseTheme), [baseTheme, theme]);
   return (
     <ThemeContext value={theme}>
       <StatusBar style={isNight ? 'light' : 'dark'} />

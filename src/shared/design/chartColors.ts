@@ -13,7 +13,8 @@ export const dayChartColors = {
   exclusionEdge: '#C62828',
   exclusionFill: 'rgba(198, 40, 40, 0.14)',
   sportBanEdge: '#7B3FB8',
-  sportBanFill: 'rgba(123, 63, 184, 0.12)',
+  /** Opaque, so that overlapping bans stay one even colour. */
+  sportBanFill: '#D9D0F2',
   vessel: '#0B5C8E',
   staleVessel: '#73838F',
 };
@@ -34,7 +35,7 @@ export const nightChartColors: ChartColors = {
   exclusionEdge: '#F0655E',
   exclusionFill: 'rgba(240, 101, 94, 0.16)',
   sportBanEdge: '#B08AE6',
-  sportBanFill: 'rgba(176, 138, 230, 0.14)',
+  sportBanFill: '#2A2A50',
   vessel: '#7CC4F0',
   staleVessel: '#93A5B4',
 };

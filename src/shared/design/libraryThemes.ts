@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
 import { fontFamilies, radii } from './tokens';
 
@@ -7,10 +7,10 @@ const paperFonts = configureFonts({
   config: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 },
 });
 
-export function createPaperTheme({ isNight, colors }: Theme): MD3Theme {
-  const baseTheme = isNight ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme({ isNight, colors }: Theme, baseTheme: MD3Theme): MD3Theme {
   return {
     ...baseTheme,
+    dark: isNight,
     roundness: radii.md,
     fonts: paperFonts,
     colors: {
@@ -27,6 +27,8 @@ export function createPaperTheme({ isNight, colors }: Theme): MD3Theme {
       onSurface: colors.text,
       surfaceVariant: colors.neutralTint,
       onSurfaceVariant: colors.textSecondary,
+      surfaceDisabled: colors.neutralTint,
+      onSurfaceDisabled: colors.outline,
       inverseSurface: colors.text,
       inverseOnSurface: colors.surface,
       inversePrimary: colors.primaryTint,

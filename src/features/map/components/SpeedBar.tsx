@@ -3,16 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { shadows, spacing } from '../../../shared/design/tokens';
-import { formatDistance, toKmh, toKnots } from '../../../shared/geo/units';
+import { toKmh, toKnots } from '../../../shared/geo/units';
 import { usePositionStore } from '../../position';
 import { useSetting } from '../../settings';
-import { useZonesStore } from '../../zones';
+import { formatShoreDistance, useZonesStore } from '../../zones';
 
 const NO_VALUE = '–';
 const MAX_FONT_SCALE = 1.15;
-
-/** The shoreline is not accurate enough for a finer figure. */
-const SHORE_DISTANCE_STEP_M = 10;
 
 export function SpeedBar() {
   const { t } = useTranslation();
@@ -59,11 +56,6 @@ export function SpeedBar() {
       </View>
     </Card>
   );
-}
-
-function formatShoreDistance(distanceM: number): string {
-  const stepCount = Math.round(distanceM / SHORE_DISTANCE_STEP_M);
-  return `≈ ${formatDistance(stepCount * SHORE_DISTANCE_STEP_M)}`;
 }
 
 const styles = StyleSheet.create({

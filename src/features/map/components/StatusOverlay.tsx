@@ -7,7 +7,7 @@ import { useIsOnline } from '../../../shared/services/useIsOnline';
 import { AnchorBanner, AnchorChip } from '../../anchor';
 import { PackOffer } from '../../offline';
 import { useSetting } from '../../settings';
-import { ZoneBanners, ZoneChips } from '../../zones';
+import { useZonesStore, ZoneBanners, ZoneChips } from '../../zones';
 import { PositionChip } from './PositionChip';
 import { SpeedBar } from './SpeedBar';
 
@@ -30,6 +30,10 @@ export function StatusOverlay({
   const isOnline = useIsOnline();
   const sport = useSetting('sport');
   const isSpeedWarningEnabled = useSetting('speedWarning');
+  const hasZoneWarning = useZonesStore(
+    (state) =>
+      state.isSpeedWarningOn || state.sportBanZone !== null || state.exclusionZone !== null,
+  );
   const isOnMotorboat = sport === 'none' || sport === 'wakeboard';
 
   return (
@@ -50,7 +54,7 @@ export function StatusOverlay({
             onPress={() => navigation.navigate('Settings')}
           />
         )}
-        {sport !== 'none' && (
+        {sport !== 'none' && !hasZoneWarning && (
           <MapChip
             icon="information-outline"
             tone="sport"

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import type { ChartColors } from '../../../shared/design/chartColors';
+import { useTheme } from '../../../shared/design/theme';
 import { radii } from '../../../shared/design/tokens';
 import type { Zone } from '../../content/core';
-import { useZoneColors } from '../hooks/useZoneColors';
 
 const SIZE = 36;
 const FRAME = { x: 1, y: 1, width: SIZE - 2, height: SIZE - 2, rx: radii.sm - 1, strokeWidth: 2 };
@@ -44,7 +44,7 @@ interface ZoneSwatchProps {
 
 /** A decorative sample of how the chart draws zones of `type`. */
 export function ZoneSwatch({ type }: ZoneSwatchProps) {
-  const colors = useZoneColors();
+  const colors = useTheme().chartColors;
   return (
     <View aria-hidden style={styles.swatch}>
       <Svg width={SIZE} height={SIZE}>
