@@ -17,7 +17,7 @@ import { subscribeToReconnects } from '../services/subscribeToReconnects';
 /** A phone keeps the app in memory for days, so a return to it counts as a launch after this. */
 export const RECHECK_INTERVAL_MS = 6 * 60 * 60 * 1000;
 
-export type CheckStatus = 'unchecked' | 'checking' | 'succeeded' | ContentErrorCode;
+type CheckStatus = 'unchecked' | 'checking' | 'succeeded' | ContentErrorCode;
 
 export interface OfflineState {
   /** False in a build without a content URL, which has neither updates nor a pack. */
