@@ -77,6 +77,7 @@ function createFakeNotifications(clock: FakeClock) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    clearListeners: () => listeners.clear(),
     emitAction: (action: NotificationAction) => listeners.forEach((listener) => listener(action)),
     /** Returns the scheduled notifications that the system would have shown by now. */
     getDueNotifications: () =>

@@ -18,7 +18,7 @@ captureScreens('anchor-arming', async ({ page, t, open, capture }) => {
       hasGps: false,
     },
   });
-  await pressButton(page, t('map.anchor'));
+  await pressButton(page, t('map.controls.anchor'));
   await capture('location-off');
   await pressButton(page, t('anchor.refusals.locationOff.action'));
   await capture('waiting');
@@ -45,7 +45,7 @@ captureScreens('anchor-watch', async ({ page, t, open, capture }) => {
     simulator: { route: ROUTES.anchorage },
     settings: { hasSeenAnchorChecklist: true },
   });
-  await pressButton(page, t('map.anchor'));
+  await pressButton(page, t('map.controls.anchor'));
   await pressButton(page, t('anchor.arm'));
   await pressButton(page, t('anchor.moveAnchor'));
   const plot = page.getByRole('img', { name: t('anchor.move.hint') });

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { StatRow } from '../../../shared/components/StatRow';
-import { radii, spacing } from '../../../shared/design/tokens';
+import { radii } from '../../../shared/design/tokens';
 import { useAnchorStore } from '../hooks/useAnchorStore';
 import { useTickingTimeMs } from '../hooks/useWatchStatus';
 import {
@@ -17,14 +17,9 @@ import { formatDuration, getRemainingS } from '../services/duration';
 import { isFixOverdue } from '../services/watchStatus';
 import { AlertButton } from './AlertButton';
 import { AlertLayout } from './AlertLayout';
+import { AlertPlot } from './AlertPlot';
 import { AlertProblems } from './AlertProblems';
 import { SilenceCountdown } from './SilenceCountdown';
-import { WatchPlot } from './WatchPlot';
-
-/** The plot gets the window's height less this, and is left out where that is too little. */
-const RESERVED_HEIGHT = 580;
-const MIN_PLOT_SIZE = 160;
-const MAX_PLOT_SIZE = 520;
 
 /** An alarm latches, so the message describes the present, which can differ from the cause. */
 function getAlarmMessage(t: TFunction, watch: AnchorWatch, nowMs: number): string {
@@ -49,12 +44,10 @@ interface AlarmContentProps {
 export function AlarmContent({ cause, onHide }: AlarmContentProps) {
   const { t } = useTranslation();
   const nowMs = useTickingTimeMs();
-  const { width, height } = useWindowDimensions();
   const watch = useAnchorStore((state) => state.watch);
   const silence = useAnchorStore((state) => state.silence);
   const disarm = useAnchorStore((state) => state.disarm);
   const { silencedUntilMs, interruptedForMs } = watch;
-  const plotSize = Math.min(width - 2 * spacing.lg, height - RESERVED_HEIGHT, MAX_PLOT_SIZE);
   const distanceKey = isFixOverdue(watch, nowMs) ? 'lastDistance' : 'distance';
 
   return (
@@ -83,7 +76,7 @@ export function AlarmContent({ cause, onHide }: AlarmContentProps) {
         </>
       }
     >
-      {plotSize >= MIN_PLOT_SIZE && <WatchPlot size={plotSize} tone="danger" />}
+      <AlertPlot />
       <StatRow
         stats={[
           {

@@ -43,7 +43,7 @@ export function AlertLayout({ tone, icon, title, message, footer, children }: Al
             <AppText role="heading" variant="readoutLarge" color="onAccent" isCentered>
               {title}
             </AppText>
-            <AppText variant="heading" color="onAccent" isCentered isTabular>
+            <AppText variant="heading" color="onAccent" isCentered>
               {message}
             </AppText>
           </View>

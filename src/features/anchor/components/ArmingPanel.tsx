@@ -4,7 +4,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { usePositionStore } from '../../position';
 import { useTestAlarmButton } from '../hooks/useTestAlarmButton';
 import { useTickingTimeMs } from '../hooks/useWatchStatus';
-import { getArmingFix } from '../services/armingRules';
+import { getArmingFix, isRadiusTooSmall } from '../services/armingRules';
 import { ButtonRow } from './ButtonRow';
 import { PlotLayout } from './PlotLayout';
 import { RadiusControl } from './RadiusControl';
@@ -70,7 +70,9 @@ export function ArmingPanel(props: ArmingPanelProps) {
       {isWaiting && <Notice icon="crosshairs-question" message={t('anchor.hints.waiting')} />}
       <WatchStats />
       <RadiusControl radiusM={radiusM} onPreview={onRadiusChange} onCommit={onRadiusChange} />
-      {fix && <Notice tone="neutral" message={t('anchor.hints.intro')} />}
+      {fix && !isRadiusTooSmall(radiusM, fix.accuracyM) && (
+        <Notice tone="neutral" message={t('anchor.hints.intro')} />
+      )}
       <ButtonRow buttons={[testAlarmButton]} />
       <ReadinessSummary onOpen={onOpenReadiness} />
     </PlotLayout>

@@ -4,7 +4,6 @@ import { AppText } from '../../../shared/components/AppText';
 import { Notice } from '../../../shared/components/Notice';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { getBearingDeg, getDestination, getDistanceM } from '../../../shared/geo/measure';
-import { useBackHandler } from '../../../shared/navigation/useBackHandler';
 import { useAnchorStoreApi } from '../hooks/useAnchorStore';
 import { getDropPoint } from '../services/anchorWatch';
 import { getSufficientRadiusM } from '../services/armingRules';
@@ -43,7 +42,6 @@ export function MoveAnchorEditor({ onClose }: MoveAnchorEditorProps) {
   const [offset, setOffset] = useState(() => getOffset(boat, getDropPoint(watch)));
   // For the same reason the scale stays as it was when a drag began.
   const [dragRangeM, setDragRangeM] = useState<number | null>(null);
-  useBackHandler(true, onClose);
 
   const anchor = getDestination(boat, offset.distanceM, offset.bearingDeg);
   const radiusM = getSufficientRadiusM(watch.radiusM, offset.distanceM, boat.accuracyM);

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '../../../shared/components/Card';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { sizes, spacing } from '../../../shared/design/tokens';
 import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
 
 const HEADER_HEIGHT = 56;
 const MAX_PLOT_SIZE = 640;
-const MIN_STACKED_PLOT_SIZE = 170;
+const MIN_STACKED_PLOT_SIZE = 200;
 /** Header, figures, slider, secondary actions and footer, which share a phone's height with the plot. */
 const STACKED_CONTROLS_HEIGHT = 470;
 
@@ -26,12 +27,12 @@ export function PlotLayout({ renderPlot, footer, children }: PlotLayoutProps) {
   const width = window.width - insets.left - insets.right - 2 * spacing.lg;
   const height = window.height - insets.top - insets.bottom;
   const plotSize = isWide
-    ? Math.min(width - sizes.sidePanelWidth, height - HEADER_HEIGHT - spacing.lg, MAX_PLOT_SIZE)
+    ? Math.min(width - sizes.sidePanelWidth, height - HEADER_HEIGHT - spacing.xxxl, MAX_PLOT_SIZE)
     : Math.min(width, Math.max(MIN_STACKED_PLOT_SIZE, height - STACKED_CONTROLS_HEIGHT));
 
   return (
     <View style={styles.columns}>
-      {isWide && <View style={styles.plotColumn}>{renderPlot(plotSize)}</View>}
+      {isWide && <Card style={styles.plotColumn}>{renderPlot(plotSize)}</Card>}
       <View style={isWide ? styles.sideColumn : styles.onlyColumn}>
         <ScrollContent>
           {!isWide && renderPlot(plotSize)}
@@ -45,7 +46,14 @@ export function PlotLayout({ renderPlot, footer, children }: PlotLayoutProps) {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  plotColumn: { flex: 1, justifyContent: 'center', paddingBottom: spacing.lg },
+  plotColumn: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: 0,
+    marginLeft: spacing.lg,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+  },
   sideColumn: { width: sizes.sidePanelWidth },
   onlyColumn: { flex: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

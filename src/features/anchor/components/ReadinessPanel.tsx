@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { sizes, spacing } from '../../../shared/design/tokens';
-import { useBackHandler } from '../../../shared/navigation/useBackHandler';
 import { useTestAlarmButton } from '../hooks/useTestAlarmButton';
 import { ButtonRow } from './ButtonRow';
 import { ReadinessList } from './ReadinessList';
@@ -15,7 +14,6 @@ interface ReadinessPanelProps {
 export function ReadinessPanel({ onClose }: ReadinessPanelProps) {
   const { t } = useTranslation();
   const testAlarmButton = useTestAlarmButton();
-  useBackHandler(true, onClose);
   return (
     <>
       <ScrollContent>

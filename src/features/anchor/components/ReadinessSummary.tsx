@@ -7,7 +7,7 @@ import { useReadiness } from '../hooks/useReadiness';
 import { ReadinessList } from './ReadinessList';
 
 /** From this window height on, the side column has room for the whole list. */
-const MIN_FULL_LIST_HEIGHT = 1000;
+const MIN_FULL_LIST_HEIGHT = 760;
 
 interface ReadinessSummaryProps {
   onOpen: () => void;

@@ -10,9 +10,11 @@ import { useTheme } from '../../../shared/design/theme';
 import { radii } from '../../../shared/design/tokens';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { createPlotProjection } from '../services/plotProjection';
+import { CompassDial } from './CompassDial';
 
-/** Leaves room for the north mark and for a boat at the edge of the range. */
-const MARGIN = 20;
+/** Leaves room for the dial and for a boat at the edge of the range. */
+const MARGIN = 24;
+const DIAL_MARGIN = 16;
 const ANCHOR_SIZE = 36;
 const INNER_RING_FRACTIONS = [1 / 3, 2 / 3];
 const NO_TRACK: readonly LatLon[] = [];
@@ -71,6 +73,7 @@ export function SwingPlot(props: SwingPlotProps) {
       style={[styles.plot, { width: size, height: size }]}
     >
       <Svg width={size} height={size}>
+        <CompassDial centerOffset={size / 2} radius={size / 2 - DIAL_MARGIN} />
         <Circle cx={x} cy={y} r={circleRadius} fill={colors[`${tone}Tint`]} fillOpacity={0.6} />
         {INNER_RING_FRACTIONS.map((fraction) => (
           <Circle

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../shared/components/Badge';
@@ -40,6 +41,7 @@ export function AnchorGuardScreen() {
   const showReadiness = () => setPanel('readiness');
   const armWithRadius = () => void armWatch(radiusM);
 
+  usePreventRemove(panel !== 'main', showMain);
   // The alert and the notification can disarm while the editor is open.
   if (panel === 'move' && !isWatching) showMain();
 

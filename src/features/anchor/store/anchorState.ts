@@ -1,5 +1,6 @@
 import type { LatLon } from '../../../shared/geo/coordinates';
 import type { AnchorWatch } from '../services/anchorWatch';
+import type { TrackPoint } from '../services/swingTrack';
 import type { EffectName } from './effects/createEffectRunner';
 
 export type ArmingRefusal = 'locationOff' | 'noBackgroundAccess' | 'noFix' | 'trackingFailed';
@@ -11,7 +12,7 @@ export interface AnchorState {
   /** While `unreadable`, the task and the notifications of the stored watch are left running. */
   loadStatus: 'pending' | 'loaded' | 'unreadable';
   /** The boat's positions since arming or since the last restart, oldest first. */
-  track: readonly LatLon[];
+  track: readonly TrackPoint[];
   /** The effects whose last run failed. Every fix and every tick runs them again. */
   failedEffects: readonly EffectName[];
   isTestingAlarm: boolean;

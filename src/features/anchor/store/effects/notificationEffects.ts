@@ -68,9 +68,9 @@ export function createWatchdogEffect(notifier: NotificationScheduler, i18n: I18n
       watchId: watch.armedAt,
       trigger: { delayS: WATCHDOG_INTERVAL_S, isRepeating: true },
     });
-    if (isNewPause) await notifier.dismiss('watchdog');
     scheduledWatch = watch;
     scheduledAtMs = nowMs;
+    if (isNewPause) await notifier.dismiss('watchdog');
   };
 }
 

@@ -9,44 +9,57 @@ function isSignalDue({ watch, isTestingAlarm }: EffectInput): boolean {
 
 export function createSoundEffect({ services, i18n }: EffectDependencies): Effect {
   const { alarmPlayer, systemVolume } = services;
+  /** Also true after a start that threw, because the player may sound all the same. */
+  let isPlayerInUse = false;
   let startedAtMs: number | null = null;
-  let previousVolume: number | null = null;
   /** True from a restart until the player is seen playing. */
   let hasStalled = false;
+  let previousVolume: number | null = null;
 
-  async function startSound(nowMs: number) {
-    try {
-      previousVolume ??= await systemVolume.getLevel();
-      await systemVolume.setLevel(1);
-    } finally {
+  async function raiseVolume() {
+    if (previousVolume !== null) return;
+    const level = await systemVolume.getLevel();
+    await systemVolume.setLevel(1);
+    previousVolume = level;
+  }
+
+  async function restoreVolume() {
+    if (previousVolume === null) return;
+    await systemVolume.setLevel(previousVolume);
+    previousVolume = null;
+  }
+
+  async function keepPlaying(nowMs: number) {
+    if (startedAtMs !== null && alarmPlayer.isPlaying()) {
+      hasStalled = false;
+      return;
+    }
+    if (startedAtMs === null || Math.abs(nowMs - startedAtMs) >= PLAYER_START_TIMEOUT_MS) {
+      hasStalled = startedAtMs !== null;
+      isPlayerInUse = true;
       await alarmPlayer.play(i18n.t('anchor.title'));
       startedAtMs = nowMs;
     }
+    if (hasStalled) throw new Error(`alarmPlayer is not playing since its start at ${startedAtMs}`);
   }
 
-  async function stopSound() {
+  async function stopPlaying() {
+    if (!isPlayerInUse) return;
     await alarmPlayer.stop();
+    isPlayerInUse = false;
     startedAtMs = null;
-    hasStalled = false;
-    if (previousVolume !== null) await systemVolume.setLevel(previousVolume);
-    previousVolume = null;
   }
 
   return async (input) => {
     if (!isSignalDue(input)) {
-      if (startedAtMs !== null || previousVolume !== null) await stopSound();
-      return;
+      await stopPlaying();
+      return restoreVolume();
     }
-    if (startedAtMs === null) return startSound(input.nowMs);
-    if (alarmPlayer.isPlaying()) {
-      hasStalled = false;
-      return;
+    try {
+      await raiseVolume();
+    } finally {
+      await keepPlaying(input.nowMs);
     }
-    if (Math.abs(input.nowMs - startedAtMs) >= PLAYER_START_TIMEOUT_MS) {
-      hasStalled = true;
-      await startSound(input.nowMs);
-    }
-    if (hasStalled) throw new Error(`alarmPlayer is not playing since its start at ${startedAtMs}`);
   };
 }
 
