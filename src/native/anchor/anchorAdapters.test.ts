@@ -7,12 +7,27 @@ import { Platform } from 'react-native';
 import { VolumeManager } from 'react-native-volume-manager';
 import { createNativeAnchorServices } from './createNativeAnchorServices';
 
-// jest-expo poses as Expo Go, where importing expo-notifications warns or throws.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-battery');
 jest.mock('expo-location');
-jest.mock('expo-notifications');
+// The Android preset lacks the native modules that expo-notifications loads on import.
+jest.mock('expo-notifications', () => ({
+  AndroidAudioContentType: { SONIFICATION: 4 },
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidImportance: { LOW: 4, DEFAULT: 5, MAX: 7 },
+  AndroidNotificationPriority: { MAX: 'max' },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-task-manager');
 jest.mock('react-native-volume-manager', () => ({
   VolumeManager: { getVolume: jest.fn(), setVolume: jest.fn() },

@@ -3,8 +3,8 @@ import {
   createAnchorHarness,
   createArmedHarness,
 } from '../../../../test/fakes/anchorHarness';
+import storedWatchV1 from '../../../../test/fixtures/storedWatchV1.json';
 import { getWatchProblems } from '../services/watchStatus';
-import storedWatchV1 from './storedWatchV1.fixture.json';
 
 describe('a process that the task launches', () => {
   it('alarms although each of three outside fixes gets a fresh one', async () => {
