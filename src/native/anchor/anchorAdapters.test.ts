@@ -9,6 +9,7 @@ import { createNativeAnchorServices } from './createNativeAnchorServices';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-battery');
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-location');
 // The Android preset lacks the native modules that expo-notifications loads on import.
 jest.mock('expo-notifications', () => ({
