@@ -4,7 +4,7 @@ import type { Fix } from './location';
 /** The process stays alive until the returned promise settles. */
 export type BackgroundFixHandler = (fixes: readonly Fix[]) => Promise<void>;
 
-export interface TrackingTexts {
+interface TrackingTexts {
   title: string;
   body: string;
 }
