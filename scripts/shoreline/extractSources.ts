@@ -32,6 +32,10 @@ const SWISS_PROJECTION =
 const LV95 = `${SWISS_PROJECTION} +x_0=2600000 +y_0=1200000`;
 const LV03 = `${SWISS_PROJECTION} +x_0=600000 +y_0=200000`;
 
+const LAKES_2026_PATH = require.resolve('swiss-maps/2026/lakes.shp');
+const LAKES_2010_PATH = require.resolve('swiss-maps/2010/lakes.shp');
+const CANTONS_2026_PATH = require.resolve('swiss-maps/2026/cantons.shp');
+
 const LAKE_IDS = { zurich: 9050, walen: 9267 };
 const CANTON_IDS = { ZH: 1, SZ: 5, SG: 17, GL: 8 };
 const LAKE_METADATA = { accuracyM: 50, credit: 'BFS GEOSTAT' };
@@ -40,8 +44,8 @@ const LAKE_METADATA = { accuracyM: 50, credit: 'BFS GEOSTAT' };
 const QUARTER_NAME_PATTERN = /\/|^Dorf$/;
 
 /** Returns the polygon features of a swiss-maps shapefile in WGS84. */
-async function readAreas(fileName: string, projection: string): Promise<Area[]> {
-  const { features } = await read(require.resolve(`swiss-maps/${fileName}`));
+async function readAreas(filePath: string, projection: string): Promise<Area[]> {
+  const { features } = await read(filePath);
   const converter = proj4(projection, 'WGS84');
   return features.flatMap(({ geometry, properties }) => {
     if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') return [];
@@ -64,9 +68,9 @@ function smoothLake(lake: Area): Area {
 }
 
 async function extractLakes(): Promise<string> {
-  const zurich = findArea(await readAreas('2026/lakes.shp', LV95), LAKE_IDS.zurich);
+  const zurich = findArea(await readAreas(LAKES_2026_PATH, LV95), LAKE_IDS.zurich);
   // The 2010 outline of Lake Walen is closer to the real shore than the later ones.
-  const walen = findArea(await readAreas('2010/lakes.shp', LV03), LAKE_IDS.walen);
+  const walen = findArea(await readAreas(LAKES_2010_PATH, LV03), LAKE_IDS.walen);
   return serializeAreas({ zurich: smoothLake(zurich), walen: smoothLake(walen) }, LAKE_METADATA);
 }
 
@@ -115,7 +119,7 @@ function extractTowns(): string {
 }
 
 void runCommand(async () => {
-  const cantons = await readAreas('2026/cantons.shp', LV95);
+  const cantons = await readAreas(CANTONS_2026_PATH, LV95);
   const files = {
     [LAKES_PATH]: await extractLakes(),
     [CANTONS_PATH]: extractCantons(cantons),

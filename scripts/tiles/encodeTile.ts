@@ -7,6 +7,8 @@ type Rgba = [red: number, green: number, blue: number, alpha: number];
 const OPAQUE = 255;
 const TRANSPARENT_INDEX = 0;
 const BLEND_STEP_COUNT = 12;
+/** The default of fast-png, 3, makes the pack a third larger. */
+const ZLIB_LEVEL = 6;
 
 const SURFACE_COLORS = [colors.land, colors.water];
 const INK_COLORS = [
@@ -72,5 +74,8 @@ export function encodeTile(canvas: Canvas): Uint8Array {
     }
     indices[pixelIndex] = paletteIndex;
   }
-  return encode({ width, height, channels: 1, data: indices, palette: PALETTE });
+  return encode(
+    { width, height, channels: 1, data: indices, palette: PALETTE },
+    { zlib: { level: ZLIB_LEVEL } },
+  );
 }

@@ -24,14 +24,18 @@ export interface WaterAreas {
   getOpenWater: (distanceM: number) => Area;
 }
 
-/** A landing is on the water even where the shoreline errs by more than its accuracy. */
-function includeLandings(water: Area, stations: readonly ShipStation[]): Area {
+/**
+ * Grows a lake by `accuracyM`, and around the landings that it has on land: they are on the water
+ * even where the shoreline errs by more. Stations far from the lake, on the Limmat, stay outside.
+ */
+function growLake(charted: Area, accuracyM: number, stations: readonly ShipStation[]): Area {
+  const grown = bufferArea(charted, accuracyM);
   const landings = stations
     .map(toLonLat)
-    .filter((position) => !turf.booleanPointInPolygon(position, water))
+    .filter((position) => !turf.booleanPointInPolygon(position, charted))
     .map((position) => createCircle(position, LANDING_RADIUS_M))
-    .filter((landing) => turf.booleanIntersects(landing, water));
-  return uniteAreas([water, ...landings]);
+    .filter((landing) => turf.booleanIntersects(landing, grown));
+  return uniteAreas([grown, ...landings]);
 }
 
 function createAreas(charted: Area, grown: Area, accuracyM: number): WaterAreas {
@@ -57,8 +61,7 @@ export function createWaterAreas(
   const createLakeAreas = (lake: Lake) => {
     const charted = getChartedArea(lake);
     const lakeStations = stations.filter((station) => station.lake === lake);
-    const grown = includeLandings(bufferArea(charted, accuracyM), lakeStations);
-    return createAreas(charted, grown, accuracyM);
+    return createAreas(charted, growLake(charted, accuracyM, lakeStations), accuracyM);
   };
   const zurich = createLakeAreas('zurich');
   const walen = createLakeAreas('walen');
