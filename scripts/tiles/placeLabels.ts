@@ -18,6 +18,13 @@ const OFFSETS: ChartPoint[] = [
   [1, 1],
 ];
 
+/** An island's name is centred on it, or keeps clear of it so that the halo spares its shore. */
+const ISLAND_OFFSETS: ChartPoint[] = [
+  [0, 0],
+  [0, 2.5],
+  [0, -2.5],
+];
+
 /** Where a candidate is tested for water, in the same units. */
 const SAMPLE_OFFSETS = [-0.9, -0.45, 0, 0.45, 0.9].flatMap((x) =>
   [-0.7, 0, 0.7].map((y): ChartPoint => [x, y]),
@@ -49,7 +56,8 @@ function listCandidates(label: Label, surface: LabelSurface): PlacedLabel[] {
     y + offsetY * halfHeight,
   ];
   const anchor = surface.grid.project(toLonLat(label));
-  return OFFSETS.map((offset) => {
+  const offsets = label.kind === 'island' ? ISLAND_OFFSETS : OFFSETS;
+  return offsets.map((offset) => {
     const center = translate(anchor, offset);
     const [minX, minY] = translate(center, [-1, -1]);
     const [maxX, maxY] = translate(center, [1, 1]);
