@@ -17,16 +17,17 @@ const CORS_HEADERS = {
 /** Serves the exported content with ETags and returns its URL, without waiting for the tiles. */
 export async function startContentServer(port: number): Promise<string> {
   exportBundle(EXPORT_DIRECTORY);
+  const server = createServer();
+  await once(server.listen(port, HOST), 'listening');
   const packReady = refreshPack();
   const serveFile = sirv(EXPORT_DIRECTORY, { dev: true, etag: true });
 
-  const server = createServer(async (request, response) => {
+  server.on('request', async (request, response) => {
     for (const [name, value] of Object.entries(CORS_HEADERS)) response.setHeader(name, value);
     if (request.method === 'OPTIONS') return response.writeHead(204).end();
     // A request for the pack waits for the export, where a 404 would look like a broken host.
     if (request.url !== `/${BUNDLE_FILE_NAME}`) await packReady;
     serveFile(request, response);
   });
-  await once(server.listen(port, HOST), 'listening');
   return `http://${HOST}:${port}`;
 }
