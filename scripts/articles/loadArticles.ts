@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'yaml';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { listImageKeys } from '../../src/features/articles/core';
 import { infoArticleSchema, type InfoArticle } from '../../src/features/content/core';
 import type { Language } from '../../src/shared/i18n/language';
@@ -19,7 +19,7 @@ const indexSchema = z.array(
   z.object({
     id: z.string(),
     section: infoArticleSchema.shape.section,
-    compiledOn: z.iso.date(),
+    compiledOn: z.string().date(),
     de: textsSchema,
     en: textsSchema,
   }),

@@ -1,4 +1,4 @@
-import { loadShippedContent } from '../../src/loadShippedContent';
+import { shippedContent } from '../../src/shippedContent';
 import { runCommand } from '../shared/runCommand';
 import { renderTiles, TILE_MAX_ZOOM, TILE_MIN_ZOOM } from '../tiles/renderTiles';
 import { createPack } from './createPack';
@@ -6,7 +6,7 @@ import { EXPORT_DIRECTORY, exportBundle } from './exportBundle';
 import { exportPack } from './exportPack';
 
 void runCommand(async () => {
-  const { bundle, shoreline } = loadShippedContent();
+  const { bundle, shoreline } = shippedContent;
   const tiles = await renderTiles(shoreline);
   const pack = createPack(tiles, { minZoom: TILE_MIN_ZOOM, maxZoom: TILE_MAX_ZOOM });
   exportPack(pack, EXPORT_DIRECTORY);

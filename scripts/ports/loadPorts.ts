@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { portSchema, type Port } from '../../src/features/content/core';
 import { joinNumbersToUnits } from '../shared/joinNumbersToUnits';
 import { readTable } from '../shared/readTable';

@@ -1,14 +1,14 @@
 import { loadProjectEnv } from '@expo/env';
 import { readBuildEnvironment } from '../../plugins/buildEnvironment';
-import { loadShippedContent } from '../../src/loadShippedContent';
 import { getSwissDate } from '../../src/shared/time/swissTime';
+import { shippedContent } from '../../src/shippedContent';
 import { runCommand } from '../shared/runCommand';
 import { findReleaseProblems } from './findReleaseProblems';
 
 void runCommand(() => {
   // Reads the same .env files, in the same order, as a production build.
   loadProjectEnv(process.cwd(), { mode: 'production', silent: true });
-  const { bundle, shoreline } = loadShippedContent();
+  const { bundle, shoreline } = shippedContent;
   const problems = findReleaseProblems({
     environment: readBuildEnvironment(process.env),
     timetable: bundle,

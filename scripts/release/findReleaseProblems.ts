@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
 import type { BuildEnvironment } from '../../plugins/buildEnvironment';
 import type { Timetable } from '../../src/features/content/core';
 
@@ -11,7 +10,8 @@ const MAX_SHORELINE_ACCURACY_M = 20;
 const IMPORT_TIMETABLE_HINT =
   'Import the official timetable with "npm run content:import-timetable -- FILE.zip".';
 
-const contentUrlSchema = z.url({ protocol: /^https$/, hostname: z.regexes.domain });
+/** HTTPS and a domain name, which rules out "localhost" and IP addresses. */
+const PUBLIC_URL_PATTERN = /^https:\/\/([a-z\d-]+\.)+[a-z]{2,}(:\d+)?(\/\S*)?$/i;
 
 export interface ReleaseCandidate {
   environment: BuildEnvironment;
@@ -41,7 +41,7 @@ function findEnvironmentProblems({ environment }: ReleaseCandidate): string[] {
   }
   if (!contentUrl) {
     problems.push('The app has no host for updates and the pack. Set EXPO_PUBLIC_CONTENT_URL.');
-  } else if (!contentUrlSchema.safeParse(contentUrl).success) {
+  } else if (!PUBLIC_URL_PATTERN.test(contentUrl)) {
     problems.push(`"${contentUrl}" is not a public HTTPS address. Change EXPO_PUBLIC_CONTENT_URL.`);
   }
   return problems;

@@ -1,17 +1,20 @@
 import { parse } from 'csv-parse/sync';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseWithSchema } from '../shared/parseWithSchema';
 
 const DEFAULT_ACCURACY_M = 5;
 const REQUIRED_COLUMNS = ['elapsed_s', 'latitude', 'longitude', 'speed_mps', 'course_deg'];
 
+const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+
 const numberCell = z
-  .string({ error: 'Expected a number, got an empty cell' })
-  .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, {
-    error: ({ input }) => `Expected a number such as 12.5, got "${input}"`,
-  })
+  .string({ required_error: 'Expected a number, got an empty cell' })
+  .refine(
+    (cell) => NUMBER_PATTERN.test(cell),
+    (cell) => ({ message: `Expected a number such as 12.5, got "${cell}"` }),
+  )
   .transform(Number)
-  .pipe(z.number());
+  .pipe(z.number().finite());
 
 const rowSchema = z
   .object({

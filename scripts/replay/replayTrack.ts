@@ -1,9 +1,9 @@
 import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../src/features/anchor/services/anchorWatch';
 import { SPORT_PROFILES } from '../../src/features/settings/core';
-import { loadShippedContent } from '../../src/loadShippedContent';
+import { shippedContent } from '../../src/shippedContent';
 import { parseWithSchema } from '../shared/parseWithSchema';
 import { runCommand } from '../shared/runCommand';
 import { parseTrack } from './parseTrack';
@@ -16,7 +16,10 @@ const MAX_FILE_SIZE_MB = 20;
 const optionsSchema = z.object({
   'anchor-radius-m': z.coerce.number().int().min(MIN_RADIUS_M).max(MAX_RADIUS_M).optional(),
   sport: z.enum(SPORT_PROFILES).default('none'),
-  'start-time': z.iso.datetime({ offset: true }).default(() => new Date().toISOString()),
+  'start-time': z
+    .string()
+    .datetime({ offset: true })
+    .default(() => new Date().toISOString()),
 });
 
 void runCommand(async () => {
@@ -36,7 +39,7 @@ void runCommand(async () => {
   }
 
   const rows = parseTrack(readFileSync(filePath), filePath);
-  const events = await runReplay(rows, loadShippedContent(), {
+  const events = await runReplay(rows, shippedContent, {
     startTime: options['start-time'],
     sport: options.sport,
     anchorRadiusM: options['anchor-radius-m'],

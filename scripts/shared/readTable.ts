@@ -1,10 +1,10 @@
 import { parse } from 'csv-parse/sync';
 import { readFileSync } from 'node:fs';
-import type { z } from 'zod';
+import type { Schema } from '../../src/shared/validation/schema';
 import { parseWithSchema } from './parseWithSchema';
 
 /** Reads a tab-separated file with a header line. An empty cell reaches `rowSchema` as undefined. */
-export function readTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
+export function readTable<Row>(filePath: string, rowSchema: Schema<Row>): Row[] {
   const rows: unknown[] = parse(readFileSync(filePath), {
     bom: true,
     delimiter: '\t',

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'yaml';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { LonLat } from '../../src/shared/geo/coordinates';
 import { latitudeSchema, longitudeSchema } from '../../src/shared/geo/geometrySchema';
 import { shorelineSchema } from '../../src/shared/map/shorelineSchema';

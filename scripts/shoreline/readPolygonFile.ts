@@ -1,14 +1,14 @@
 import * as turf from '@turf/turf';
 import type { Feature, Polygon, Position } from 'geojson';
 import { readFileSync, statSync } from 'node:fs';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseWithSchema } from '../shared/parseWithSchema';
 
 const BYTES_PER_MB = 1_000_000;
 export const MAX_FILE_SIZE_BYTES = 100 * BYTES_PER_MB;
 
 /** swissTLM3D has a height as the third coordinate. */
-const vertexSchema = z.tuple([z.number(), z.number()], z.number().nullable());
+const vertexSchema = z.tuple([z.number(), z.number()]).rest(z.number().nullable());
 const polygonSchema = z.array(z.array(vertexSchema).min(4));
 
 /** Describes every GeoJSON object loosely: the members that hold others, and the coordinates. */
@@ -54,7 +54,7 @@ function readJson(filePath: string): unknown {
 /** Returns the rings of every polygon in a GeoJSON object of any type. */
 function collectPolygons(json: unknown, sourceName: string): z.infer<typeof polygonSchema>[] {
   const object = parseWithSchema(geoJsonObjectSchema, json, `The GeoJSON of ${sourceName}`);
-  const coordinatesName = `The ${object.type} in ${sourceName}`;
+  const coordinatesName = `The coordinate list of the ${object.type} in ${sourceName}`;
   switch (object.type) {
     case 'FeatureCollection':
     case 'GeometryCollection':
@@ -64,20 +64,12 @@ function collectPolygons(json: unknown, sourceName: string): z.infer<typeof poly
     case 'Feature':
       return object.geometry ? collectPolygons(object.geometry, sourceName) : [];
     case 'Polygon':
-      return [parseCoordinates(polygonSchema, object.coordinates, coordinatesName)];
+      return [parseWithSchema(polygonSchema, object.coordinates, coordinatesName)];
     case 'MultiPolygon':
-      return parseCoordinates(z.array(polygonSchema), object.coordinates, coordinatesName);
+      return parseWithSchema(z.array(polygonSchema), object.coordinates, coordinatesName);
     default:
       return [];
   }
-}
-
-/** Reports the first violation only, since a systematic one repeats for every vertex. */
-function parseCoordinates<Output>(schema: z.ZodType<Output>, value: unknown, name: string): Output {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  const firstError = new z.ZodError(result.error.issues.slice(0, 1));
-  throw new Error(`${name} has invalid coordinates:\n${z.prettifyError(firstError)}`);
 }
 
 /** Drops heights, and closes the ring where the file leaves it open. */

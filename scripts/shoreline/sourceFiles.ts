@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { lineSchema, ringSchema } from '../../src/shared/geo/geometrySchema';
+import type { Schema } from '../../src/shared/validation/schema';
 import { parseWithSchema } from '../shared/parseWithSchema';
 import { readTable } from '../shared/readTable';
 import { toStoredPolygons, type Area } from './areas';
@@ -43,7 +44,7 @@ export type LakeSource = z.infer<typeof lakeSourceSchema>;
 export type CantonArea = z.infer<typeof cantonsSchema>['features'][number];
 export type Town = z.infer<typeof townSchema>;
 
-function readJsonFile<Output>(filePath: string, schema: z.ZodType<Output>): Output {
+function readJsonFile<Output>(filePath: string, schema: Schema<Output>): Output {
   return parseWithSchema(schema, JSON.parse(readFileSync(filePath, 'utf8')), filePath);
 }
 

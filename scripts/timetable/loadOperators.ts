@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ShipOperator } from '../../src/features/content/core';
 import { readTable } from '../shared/readTable';
 

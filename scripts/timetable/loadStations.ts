@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ShipStation } from '../../src/features/content/core';
 import { readTable } from '../shared/readTable';
 import { loadOperators } from './loadOperators';
@@ -14,7 +14,10 @@ const stationRowSchema = z.object({
 /** A station's id is its DIDOK number, which the official timetable uses too. */
 export function loadStations(): ShipStation[] {
   const operatorIds = loadOperators().map(({ id }) => id);
-  const rowSchema = stationRowSchema.extend({ operator: z.enum(operatorIds) });
+  const operator = z
+    .string()
+    .refine((id) => operatorIds.includes(id), `Expected one of ${operatorIds.join(', ')}`);
+  const rowSchema = stationRowSchema.extend({ operator });
   return readTable('content/stations.tsv', rowSchema).map((row) => ({
     id: row.didok,
     name: row.name,

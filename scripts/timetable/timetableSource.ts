@@ -1,12 +1,12 @@
 import { Document, isScalar, parse, visit } from 'yaml';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { coverageSchema, serviceDatesSchema } from '../../src/features/content/core';
 import { parseWithSchema } from '../shared/parseWithSchema';
 
 export const TIMETABLE_SOURCE_PATH = 'content/timetable.yaml';
 
 const seasonSchema = z
-  .strictObject({ from: z.iso.date(), to: z.iso.date(), ...serviceDatesSchema.shape })
+  .strictObject({ from: z.string().date(), to: z.string().date(), ...serviceDatesSchema.shape })
   .refine(({ from, to }) => from <= to, '"from" is after "to"');
 
 const routeSchema = z.strictObject({

@@ -87,7 +87,7 @@ it.each([
     'type: exclusion, within: [{ islands: { names: [Mainau], distanceM: 100 } }]',
     'no island named "Mainau"',
   ],
-  ['has a misspelt key', 'type: exclusion, exept: []', 'Unrecognized key: "exept"'],
+  ['has a misspelt key', 'type: exclusion, exept: []', "Unrecognized key(s) in object: 'exept'"],
   ['is a speed zone without a limit', 'type: speedShore', 'needs speedLimitKmh'],
   ['is a sport ban without a sport', 'type: sportBan', 'needs bannedSports'],
 ])('rejects a definition that %s', (_, fields, expectedMessage) => {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'yaml';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { zoneSchema } from '../../src/features/content/core';
 import { lakeSchema } from '../../src/shared/map/shorelineSchema';
 import { parseWithSchema } from '../shared/parseWithSchema';

@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
 import { DRAWINGS } from '../../src/features/articles/drawings/drawings';
 import type { InfoArticle, Port } from '../../src/features/content/core';
-import { loadShippedContent } from '../../src/loadShippedContent';
+import { shippedContent } from '../../src/shippedContent';
 import { createFakeServices } from '../fakes/fakeServices';
 import { flushEffects, pressButton, pressByRole, pressTab, renderApp } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
-const { bundle } = loadShippedContent();
+const { bundle } = shippedContent;
 
 /** Has only the fields of the specification. */
 const MINIMAL_PORT: Port = {
@@ -49,8 +49,9 @@ async function openArticle(overrides: Partial<InfoArticle>) {
     imageKeys: [],
     ...overrides,
   };
-  // The window of the phone presets is wide enough to show the first article beside the list.
-  return openMenuEntry(/Rules, signals/, { bundle: { infoArticles: [article] } });
+  const app = await openMenuEntry(/Rules, signals/, { bundle: { infoArticles: [article] } });
+  await pressButton(/Minimal article/);
+  return app;
 }
 
 const openEmergency = (options?: RenderOptions) => openMenuEntry(/position to read out/, options);

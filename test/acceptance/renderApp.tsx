@@ -3,14 +3,12 @@ import { App } from '../../src/App';
 import { createStores } from '../../src/createStores';
 import type { ContentBundle } from '../../src/features/content/core';
 import type { Settings } from '../../src/features/settings/core';
-import { loadShippedContent } from '../../src/loadShippedContent';
 import type { Fix } from '../../src/shared/services/location';
+import { shippedContent } from '../../src/shippedContent';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { emitFix } from '../fakes/fixes';
 
 const ANIMATION_DURATION_MS = 500;
-
-const shippedContent = loadShippedContent();
 
 interface RenderOptions {
   /** Pass the services of an earlier render to restart the app on the same storage. */

@@ -2,7 +2,6 @@ import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { loadShippedContent } from '../../src/loadShippedContent';
 import { dayTheme, nightTheme, ThemeContext } from '../../src/shared/design/theme';
 import { createI18n } from '../../src/shared/i18n/createI18n';
 import { BaseMapContext, type BaseMap } from '../../src/shared/map/BaseMapContext';
@@ -10,6 +9,7 @@ import type { MapHandle, MapViewProps } from '../../src/shared/map/mapTypes';
 import { MapView } from '../../src/shared/map/MapView';
 import type { Services } from '../../src/shared/services/services';
 import { ServicesContext } from '../../src/shared/services/ServicesContext';
+import { shippedContent } from '../../src/shippedContent';
 import { createFakeServices } from '../fakes/fakeServices';
 
 export const CENTER = { lat: 47.22, lon: 8.79 };
@@ -34,7 +34,7 @@ export const POLYGON = {
 
 export const VESSEL = { position: CENTER, accuracyM: 12, courseDeg: 80, isStale: false };
 
-const { shoreline } = loadShippedContent();
+const { shoreline } = shippedContent;
 const i18n = createI18n('en');
 
 interface Scene extends Partial<MapViewProps>, Partial<Omit<BaseMap, 'shoreline'>> {

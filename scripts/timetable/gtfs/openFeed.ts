@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { StringDecoder } from 'node:string_decoder';
 import { crc32 } from 'node:zlib';
 import { openPromise, type Entry } from 'yauzl';
-import type { z } from 'zod';
+import type { Schema } from '../../../src/shared/validation/schema';
 import { parseWithSchema } from '../../shared/parseWithSchema';
 import { selectLines, type RowFilter } from './selectLines';
 
@@ -15,7 +15,7 @@ export type ProgressListener = (fileName: string, fraction: number) => void;
 export interface Feed {
   hasFile: (fileName: string) => boolean;
   /** Streams `fileName` and returns the rows that pass `filter`. */
-  readRows: <Row>(fileName: string, schema: z.ZodType<Row>, filter: RowFilter) => Promise<Row[]>;
+  readRows: <Row>(fileName: string, schema: Schema<Row>, filter: RowFilter) => Promise<Row[]>;
   close: () => void;
 }
 

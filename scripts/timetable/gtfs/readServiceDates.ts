@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getWeekday, listDates } from '../../../src/shared/time/calendarDate';
 import type { Feed } from './openFeed';
 
@@ -8,7 +8,7 @@ const dateSchema = z
   .string()
   .regex(/^20\d{6}$/, 'Expected a date as YYYYMMDD')
   .transform((text) => `${text.slice(0, 4)}-${text.slice(4, 6)}-${text.slice(6)}`)
-  .pipe(z.iso.date());
+  .pipe(z.string().date());
 
 const flagSchema = z.enum(['0', '1']).transform((flag) => flag === '1');
 

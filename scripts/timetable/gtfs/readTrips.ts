@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Operator } from '../loadOperators';
 import type { Feed } from './openFeed';
 import { readServiceDates } from './readServiceDates';

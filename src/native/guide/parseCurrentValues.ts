@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { GAUGE_STATIONS } from '../../shared/services/gaugeStations';
 import type { Gauge } from '../../shared/services/guideServices';
 
@@ -16,11 +16,11 @@ function createNumberTermSchema(numberSchema: z.ZodNumber) {
 
 const bindingSchema = z.object({
   id: z.object({ value: z.string() }),
-  time: z.object({ value: z.iso.datetime({ offset: true }) }),
-  level: createNumberTermSchema(z.number()),
-  temperature: createNumberTermSchema(z.number()),
+  time: z.object({ value: z.string().datetime({ offset: true }) }),
+  level: createNumberTermSchema(z.number().finite()),
+  temperature: createNumberTermSchema(z.number().finite()),
   // A gauge without a danger level reports the IRI https://cube.link/Undefined.
-  danger: createNumberTermSchema(z.int().min(1).max(5)),
+  danger: createNumberTermSchema(z.number().int().min(1).max(5)),
 });
 
 /** Reads the SPARQL result of LINDAS. A malformed row is skipped; a malformed `json` throws. */

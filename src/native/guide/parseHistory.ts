@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { GAUGE_STATIONS } from '../../shared/services/gaugeStations';
 import type { GaugeHistory, Sample } from '../../shared/services/guideServices';
 
@@ -10,7 +10,7 @@ const errorResponseSchema = z.object({ errors: z.array(z.object({ message: z.str
 const rowSchema = z.object({
   station: z.object({ no: z.string() }),
   parameterName: z.string(),
-  timestamp: z.iso.datetime({ offset: true }),
+  timestamp: z.string().datetime({ offset: true }),
   value: z.number().nullable(),
 });
 

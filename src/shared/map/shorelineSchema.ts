@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { latitudeSchema, lineSchema, longitudeSchema, ringSchema } from '../geo/geometrySchema';
 
 export const lakeSchema = z.enum(['zurich', 'linth', 'walen']);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseRecord, serializeRecord } from './storedRecord';
 
 const format = { version: 1, schema: z.object({ name: z.string() }) };

@@ -1,10 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { KeyValueStore } from '../services/deviceServices';
+import type { Schema } from '../validation/schema';
 
 /** A record is stored as the JSON of `{ formatVersion, data }`. */
 export interface RecordFormat<Data> {
   version: number;
-  schema: z.ZodType<Data>;
+  schema: Schema<Data>;
 }
 
 /** `unreadable` covers damaged text, a failed read, and a format version of a later release. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { getBearingDeg, getCompassPoint } from '../../../shared/geo/measure';
 import type { RecordFormat } from '../../../shared/storage/storedRecord';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** In the order in which the Info screen lists them. */
 export const ARTICLE_SECTIONS = [
@@ -25,7 +25,7 @@ export const infoArticleSchema = z.object({
   sources: z.array(z.string()).optional(),
   sourcesEn: z.array(z.string()).optional(),
   /** The day up to which the sources were checked for changes. */
-  compiledOn: z.iso.date().optional(),
+  compiledOn: z.string().date().optional(),
 });
 
 export type InfoArticle = z.infer<typeof infoArticleSchema>;

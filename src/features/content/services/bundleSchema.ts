@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { infoArticleSchema } from './articleSchema';
 import { findBundleProblems } from './bundleConsistency';
 import { contactSchema } from './contactSchema';
@@ -8,7 +8,7 @@ import { zoneSchema } from './zoneSchema';
 
 export const releaseSchema = z.object({
   version: z.string().min(1),
-  publishedAt: z.iso.datetime({ offset: true }),
+  publishedAt: z.string().datetime({ offset: true }),
 });
 
 /** The one schema of `bundle.json`, for the pipeline and the app. Unknown fields are ignored. */
@@ -22,7 +22,7 @@ export const bundleSchema = z
     contacts: z.array(contactSchema),
   })
   .superRefine((bundle, context) => {
-    for (const message of findBundleProblems(bundle)) context.addIssue(message);
+    for (const message of findBundleProblems(bundle)) context.addIssue({ code: 'custom', message });
   });
 
 export type ContentBundle = z.infer<typeof bundleSchema>;

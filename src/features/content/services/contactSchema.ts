@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** In the order in which the Contacts screen lists them. */
 export const CONTACT_GROUPS = [
@@ -9,7 +9,9 @@ export const CONTACT_GROUPS = [
   'shipOperator',
 ] as const;
 
-export const webUrlSchema = z.url({ protocol: /^https?$/ });
+export const webUrlSchema = z
+  .string()
+  .regex(/^https?:\/\/[^\s/]\S*$/, 'Expected an http or https URL');
 
 export const contactSchema = z.object({
   id: z.string().min(1),
@@ -26,7 +28,7 @@ export const contactSchema = z.object({
   note: z.string().optional(),
   noteEn: z.string().optional(),
   address: z.string().optional(),
-  sourceYear: z.int().optional(),
+  sourceYear: z.number().int().optional(),
 });
 
 export type Contact = z.infer<typeof contactSchema>;

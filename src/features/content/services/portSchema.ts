@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { latitudeSchema, longitudeSchema } from '../../../shared/geo/geometrySchema';
 import { lakeSchema } from '../../../shared/map/shorelineSchema';
 
@@ -23,8 +23,8 @@ export const portSchema = z.object({
   /** Confirmed facilities. One that is not listed is unconfirmed, not absent. */
   infrastructure: z.array(z.enum(FACILITIES)),
   /** Null is an unknown count. */
-  moorings: z.int().nonnegative().nullable(),
-  guestBerths: z.int().nonnegative().nullable(),
+  moorings: z.number().int().nonnegative().nullable(),
+  guestBerths: z.number().int().nonnegative().nullable(),
   contactIds: z.array(z.string()),
 
   municipality: z.string().optional(),
@@ -36,7 +36,7 @@ export const portSchema = z.object({
   notes: z.string().optional(),
   notesEn: z.string().optional(),
   isApproximate: z.boolean().optional(),
-  sourceYear: z.int().optional(),
+  sourceYear: z.number().int().optional(),
 });
 
 export type Port = z.infer<typeof portSchema>;

@@ -1,11 +1,13 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { latitudeSchema, longitudeSchema } from '../../../shared/geo/geometrySchema';
 import { lakeSchema } from '../../../shared/map/shorelineSchema';
 import { WEEKDAYS } from '../../../shared/time/calendarDate';
+import { webUrlSchema } from './contactSchema';
 
 const idSchema = z.string().min(1);
-const dateSchema = z.iso.date();
-const timeSchema = z.iso.time({ precision: -1 });
+
+const dateSchema = z.string().date();
+const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time as HH:mm');
 
 /** Within its date range a service runs on `serviceDays` and `addedDates`, except `removedDates`. */
 export const serviceDatesSchema = z.object({
@@ -26,7 +28,7 @@ const shipStationSchema = z.object({
 const shipOperatorSchema = z.object({
   id: idSchema,
   name: z.string().min(1),
-  url: z.url({ protocol: /^https?$/ }),
+  url: webUrlSchema,
   /** What is known about the service, shown on the days that the timetable does not cover. */
   note: z.string().optional(),
   noteEn: z.string().optional(),

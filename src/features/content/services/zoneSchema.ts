@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { lineSchema, ringSchema } from '../../../shared/geo/geometrySchema';
 import { lakeSchema } from '../../../shared/map/shorelineSchema';
 
@@ -16,8 +16,8 @@ export const zoneSchema = z.object({
   /** Applies to zones of every type: shore zones ban wakeboarding. */
   bannedSports: z.array(sportSchema),
   /** Inclusive Swiss calendar dates. */
-  validFrom: z.iso.date().nullable(),
-  validTo: z.iso.date().nullable(),
+  validFrom: z.string().date().nullable(),
+  validTo: z.string().date().nullable(),
   description: z.string(),
 
   holes: z.array(ringSchema).optional(),

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Gauge, GaugeHistory, Sample } from '../../../shared/services/guideServices';
 import type { RecordFormat } from '../../../shared/storage/storedRecord';
 
@@ -13,7 +13,7 @@ const cachedGaugeSchema = z.object({
   level: sampleSchema.nullable(),
   temperature: sampleSchema.nullable(),
   dangerLevel: z.number().nullable(),
-  fetchedAt: z.iso.datetime().nullable(),
+  fetchedAt: z.string().datetime().nullable(),
   levelHistory: z.array(sampleSchema),
   temperatureHistory: z.array(sampleSchema),
 });

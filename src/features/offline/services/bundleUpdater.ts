@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ContentClient } from '../../../shared/services/offlineServices';
 import type { Services } from '../../../shared/services/services';
 import { readRecord, serializeRecord } from '../../../shared/storage/storedRecord';

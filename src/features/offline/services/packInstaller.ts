@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { TileOverlay } from '../../../shared/map/mapTypes';
 import { ContentError } from '../../../shared/services/ContentError';
 import type { ContentClient } from '../../../shared/services/offlineServices';
@@ -10,7 +10,10 @@ import { createVersionedDirectory } from './versionedDirectory';
 
 const RECORD_FILE_NAME = 'pack.json';
 
-const packRecordSchema = z.object({ manifest: packManifestSchema, installedAt: z.iso.datetime() });
+const packRecordSchema = z.object({
+  manifest: packManifestSchema,
+  installedAt: z.string().datetime(),
+});
 const RECORD_FORMAT = { version: 1, schema: packRecordSchema };
 
 type PackRecord = z.infer<typeof packRecordSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ContentError } from '../../../shared/services/ContentError';
 import type { ContentClient } from '../../../shared/services/offlineServices';
 import { parseJson } from './parseJson';
@@ -8,16 +8,16 @@ export const MAX_PACK_BYTES = 200_000_000;
 
 const MAX_MANIFEST_BYTES = 100_000;
 
-const zoomSchema = z.int().min(0).max(22);
+const zoomSchema = z.number().int().min(0).max(22);
 
 export const packManifestSchema = z
   .object({
     version: z.string().min(1),
     /** The archive beside the manifest. */
     fileName: z.string().regex(/^[\w-]+\.zip$/),
-    sizeBytes: z.int().positive(),
-    sha256: z.hash('sha256'),
-    tileCount: z.int().positive(),
+    sizeBytes: z.number().int().positive(),
+    sha256: z.string().regex(/^[0-9a-f]{64}$/),
+    tileCount: z.number().int().positive(),
     minZoom: zoomSchema,
     maxZoom: zoomSchema,
   })

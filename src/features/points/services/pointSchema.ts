@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { isInsideCoverage } from '../../../shared/geo/coverage';
 import { latitudeSchema, longitudeSchema } from '../../../shared/geo/geometrySchema';
@@ -21,8 +21,8 @@ export const pointSchema = z.object({
   category: z.enum(POINT_CATEGORIES),
   lat: latitudeSchema,
   lon: longitudeSchema,
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
+  updatedAt: z.string().datetime(),
 });
 
 export type UserPoint = z.infer<typeof pointSchema>;

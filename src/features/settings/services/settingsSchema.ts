@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { LANGUAGES, type Language } from '../../../shared/i18n/language';
 import type { RecordFormat } from '../../../shared/storage/storedRecord';
 

@@ -1,5 +1,4 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { pointToLineDistance } from '@turf/point-to-line-distance';
+import { booleanPointInPolygon, pointToLineDistance } from '@turf/turf';
 import * as fc from 'fast-check';
 import { OPEN_WATER } from '../../../../test/fakes/fixes';
 import { createSquare, getOffsetPosition } from '../../../../test/fakes/zoneContent';

@@ -1,10 +1,10 @@
 import { startZonesStore } from '../../../../test/fakes/zonesHarness';
-import { loadShippedContent } from '../../../loadShippedContent';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { getBearingDeg, getDestination, getDistanceM } from '../../../shared/geo/measure';
 import { toMps } from '../../../shared/geo/units';
+import { shippedContent } from '../../../shippedContent';
 
-const content = loadShippedContent();
+const content = shippedContent;
 
 const CHANNEL_WEST_END = { lat: 47.20832, lon: 8.79097 };
 const CHANNEL_EAST_END = { lat: 47.20611, lon: 8.79883 };

@@ -25,7 +25,8 @@ export const offline = {
   errors: {
     network: 'The connection was lost. Check your reception and try again.',
     server: 'The pack is not available right now. Try again later.',
-    invalid: 'The data arrived damaged. If your network asks you to sign in, do that and try again.',
+    invalid:
+      'The data arrived damaged. If your network asks you to sign in, do that and try again.',
     tooLarge: 'The pack is larger than this version of the app accepts. Update the app.',
     storage: 'The pack could not be saved. Free up some storage and try again.',
     deletion: 'The pack could not be deleted. Try again.',

@@ -4,11 +4,11 @@ import {
   createPhoneViewport,
   createRangeArbitrary,
 } from '../../../../test/map/mapFixtures';
-import { loadShippedContent } from '../../../loadShippedContent';
+import { shippedContent } from '../../../shippedContent';
 import type { LonLat } from '../../geo/coordinates';
 import { areOverlapping, getMarkerRectangle, layoutLabels } from './layoutLabels';
 
-const { shoreline, bundle } = loadShippedContent();
+const { shoreline, bundle } = shippedContent;
 const TOWN = { name: 'Town', kind: 'town', lat: 47.22, lon: 8.79, minZoom: 12 } as const;
 const VIEWPORT = createPhoneViewport({ center: TOWN, zoom: 13 });
 

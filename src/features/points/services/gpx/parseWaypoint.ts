@@ -1,6 +1,6 @@
 import { EntityDecoder } from '@nodable/entities';
 import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { LatLon } from '../../../../shared/geo/coordinates';
 import { MAX_NOTE_LENGTH, type PointCategory } from '../pointSchema';
 import { replaceNonXmlCharacters } from '../pointText';
@@ -33,7 +33,7 @@ const parser = new XMLParser({
 });
 
 const textSchema = z.string().default('');
-const isoTimeSchema = z.iso.datetime({ offset: true });
+const isoTimeSchema = z.string().datetime({ offset: true });
 const waypointSchema = z.object({
   wpt: z.object({
     name: textSchema,
@@ -42,7 +42,10 @@ const waypointSchema = z.object({
     sym: textSchema,
     type: textSchema,
     time: textSchema,
-    extensions: z.object({ pointId: z.guid(), updatedAt: textSchema }).nullable().catch(null),
+    extensions: z
+      .object({ pointId: z.string().uuid(), updatedAt: textSchema })
+      .nullable()
+      .catch(null),
   }),
 });
 

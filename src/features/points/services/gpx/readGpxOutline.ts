@@ -1,5 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { PickedFile } from '../../../../shared/services/pointServices';
 import { MAX_FILE_SIZE_BYTES, MAX_WAYPOINT_COUNT } from './gpxLimits';
 
