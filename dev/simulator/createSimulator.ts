@@ -23,7 +23,7 @@ export interface Conditions {
   isPanelHidden: boolean;
 }
 
-export interface SimulatorState extends Conditions {
+interface SimulatorState extends Conditions {
   route: Route;
   boat: Boat;
   /** What the stand-ins were asked to do, newest last. */

@@ -1,13 +1,13 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { dayChartColors as colors } from '../../src/shared/design/chartColors';
+import { TILE_SIZE_PX } from '../../src/shared/map/tileSize';
 import type { Edge } from './edgeIndex';
 import { getLabelFont, LABEL_STYLES } from './labelStyles';
 import type { ChartLayout } from './layOutChart';
 import type { PlacedLabel } from './placeLabels';
 import { doBoxesOverlap, isBoxInside, TILE_SIZE_PT, type ChartBox, type Tile } from './tileGrid';
 
-/** 512 px tiles stay sharp on a phone's screen. */
-const PIXEL_RATIO = 2;
+const PIXEL_RATIO = TILE_SIZE_PX / TILE_SIZE_PT;
 const HALO_WIDTH_PT = 3;
 /** Below this zoom the shoreline is thinner and the ferry lane too short to read. */
 const DETAIL_MIN_ZOOM = 11;
@@ -86,7 +86,7 @@ export function getUniformSurface(layout: ChartLayout, tile: Tile): 'water' | 'l
 }
 
 export function drawTile(layout: ChartLayout, tile: Tile): Canvas {
-  const canvas = createCanvas(TILE_SIZE_PT * PIXEL_RATIO, TILE_SIZE_PT * PIXEL_RATIO);
+  const canvas = createCanvas(TILE_SIZE_PX, TILE_SIZE_PX);
   const context = canvas.getContext('2d');
   context.scale(PIXEL_RATIO, PIXEL_RATIO);
   context.translate(-tile.box.minX, -tile.box.minY);

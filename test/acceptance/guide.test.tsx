@@ -261,7 +261,7 @@ describe('Info', () => {
   });
 
   it('dials with one tap from its Emergency section', async () => {
-    const { services } = await openArticle({});
+    const { services } = await openMenuEntry(/Rules, signals/, { bundle: { infoArticles: [] } });
 
     await pressButton('Call Lake rescue and fire 118');
 

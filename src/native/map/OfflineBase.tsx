@@ -6,6 +6,7 @@ import { COVERAGE_BOX } from '../../shared/geo/coverage';
 import { LINE_STYLES } from '../../shared/map/lineStyles';
 import type { TileOverlay } from '../../shared/map/mapTypes';
 import type { Shoreline } from '../../shared/map/shorelineSchema';
+import { TILE_SIZE_PX } from '../../shared/map/tileSize';
 import { toLatLngPath } from './latLng';
 import { OVERLAY_Z_INDICES } from './zIndices';
 
@@ -15,8 +16,6 @@ const LAND_CENTER = {
 };
 /** Fills a tablet's screen at the lowest zoom. */
 const LAND_RADIUS_M = 400_000;
-/** The width of the pack's images. Android crops by it when it scales a tile up. */
-const TILE_SIZE_PX = 512;
 
 interface OfflineBaseProps {
   shoreline: Shoreline;

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { lineSchema, ringSchema } from '../../../shared/geo/geometrySchema';
 import { lakeSchema } from '../../../shared/map/shorelineSchema';
 
-export const sportSchema = z.enum(['windsurf', 'kite', 'wakeboard']);
+const sportSchema = z.enum(['windsurf', 'kite', 'wakeboard']);
 
 const speedLimitSchema = z.number().positive().max(200);
 
