@@ -8,7 +8,7 @@ import { Button } from './Button';
 interface ActionDialogProps {
   title: string;
   message?: string;
-  /** Stacked from the top; the primary one comes first. */
+  /** The primary one comes first. They stay in view while the text above them scrolls. */
   actions: readonly ComponentProps<typeof Button>[];
   /** Called for a tap outside the dialog and for Android's back button. */
   onDismiss: () => void;
@@ -27,12 +27,12 @@ export function ActionDialog({ title, message, actions, onDismiss, children }: A
             </AppText>
             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} />
-              ))}
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} style={styles.action} {...action} />
+            ))}
+          </View>
         </View>
       </Dialog>
     </Portal>
@@ -48,6 +48,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   frame: { flexShrink: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingBottom: spacing.lg },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  actions: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    padding: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: 160 },
 });

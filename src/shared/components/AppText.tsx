@@ -3,10 +3,15 @@ import type { Colors } from '../design/colors';
 import { useTheme } from '../design/theme';
 import { typography } from '../design/tokens';
 
-/** Text that is already large grows less, so that it still fits at 200 % font scale. */
-const LARGE_FONT_SIZE = 28;
-const LARGE_TEXT_MAX_SCALE = 1.3;
-const TEXT_MAX_SCALE = 2;
+/** Body text follows the system up to 200 %. Larger text grows less, as it does on Android 14. */
+const MAX_SCALED_FONT_SIZE = 32;
+const MIN_FONT_SCALE_LIMIT = 1.3;
+const MAX_FONT_SCALE_LIMIT = 2;
+
+function getFontScaleLimit(fontSize: number): number {
+  const scale = MAX_SCALED_FONT_SIZE / fontSize;
+  return Math.min(MAX_FONT_SCALE_LIMIT, Math.max(MIN_FONT_SCALE_LIMIT, scale));
+}
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -25,10 +30,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? LARGE_TEXT_MAX_SCALE : TEXT_MAX_SCALE}
+      maxFontSizeMultiplier={getFontScaleLimit(typography[variant].fontSize)}
       {...textProps}
       style={[
         typography[variant],
