@@ -12,6 +12,8 @@ import restaurant from '../../../assets/images/markers/day/restaurant.png';
 import restaurantSelected from '../../../assets/images/markers/day/restaurantSelected.png';
 import shoal from '../../../assets/images/markers/day/shoal.png';
 import shoalSelected from '../../../assets/images/markers/day/shoalSelected.png';
+import spot from '../../../assets/images/markers/day/spot.png';
+import spotSelected from '../../../assets/images/markers/day/spotSelected.png';
 import staleVessel from '../../../assets/images/markers/day/staleVessel.png';
 import station from '../../../assets/images/markers/day/station.png';
 import stationSelected from '../../../assets/images/markers/day/stationSelected.png';
@@ -20,7 +22,7 @@ import swimSpotSelected from '../../../assets/images/markers/day/swimSpotSelecte
 import vessel from '../../../assets/images/markers/day/vessel.png';
 
 export const DAY_MARKER_IMAGES = {
-  markers: { port, station, shoal, anchorage, swimSpot, hazard, restaurant, other },
+  markers: { port, station, shoal, anchorage, swimSpot, hazard, restaurant, other, spot },
   selectedMarkers: {
     port: portSelected,
     station: stationSelected,
@@ -30,6 +32,7 @@ export const DAY_MARKER_IMAGES = {
     hazard: hazardSelected,
     restaurant: restaurantSelected,
     other: otherSelected,
+    spot: spotSelected,
   },
   anchor,
   headingCone,

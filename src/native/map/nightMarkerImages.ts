@@ -12,6 +12,8 @@ import restaurant from '../../../assets/images/markers/night/restaurant.png';
 import restaurantSelected from '../../../assets/images/markers/night/restaurantSelected.png';
 import shoal from '../../../assets/images/markers/night/shoal.png';
 import shoalSelected from '../../../assets/images/markers/night/shoalSelected.png';
+import spot from '../../../assets/images/markers/night/spot.png';
+import spotSelected from '../../../assets/images/markers/night/spotSelected.png';
 import staleVessel from '../../../assets/images/markers/night/staleVessel.png';
 import station from '../../../assets/images/markers/night/station.png';
 import stationSelected from '../../../assets/images/markers/night/stationSelected.png';
@@ -20,7 +22,7 @@ import swimSpotSelected from '../../../assets/images/markers/night/swimSpotSelec
 import vessel from '../../../assets/images/markers/night/vessel.png';
 
 export const NIGHT_MARKER_IMAGES = {
-  markers: { port, station, shoal, anchorage, swimSpot, hazard, restaurant, other },
+  markers: { port, station, shoal, anchorage, swimSpot, hazard, restaurant, other, spot },
   selectedMarkers: {
     port: portSelected,
     station: stationSelected,
@@ -30,6 +32,7 @@ export const NIGHT_MARKER_IMAGES = {
     hazard: hazardSelected,
     restaurant: restaurantSelected,
     other: otherSelected,
+    spot: spotSelected,
   },
   anchor,
   headingCone,

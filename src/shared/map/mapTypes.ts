@@ -25,8 +25,17 @@ export interface MapPolyline {
   isDashed: boolean;
 }
 
+/** `spot` marks a position that the user has tapped. */
 export type MarkerKind =
-  'port' | 'station' | 'shoal' | 'anchorage' | 'swimSpot' | 'hazard' | 'restaurant' | 'other';
+  | 'port'
+  | 'station'
+  | 'shoal'
+  | 'anchorage'
+  | 'swimSpot'
+  | 'hazard'
+  | 'restaurant'
+  | 'other'
+  | 'spot';
 
 export interface MapMarker {
   id: string;

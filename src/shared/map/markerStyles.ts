@@ -12,4 +12,5 @@ export const MARKER_STYLES: Record<MarkerKind, { icon: IconName; tone: Tone }> =
   hazard: { icon: 'alert', tone: 'point' },
   restaurant: { icon: 'silverware-fork-knife', tone: 'point' },
   other: { icon: 'star', tone: 'point' },
+  spot: { icon: 'crosshairs', tone: 'neutral' },
 };
