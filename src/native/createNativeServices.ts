@@ -6,7 +6,7 @@ import { appStateMonitor } from './appStateMonitor';
 import { asyncStorage } from './asyncStorage';
 import { createNativeGuideServices } from './guide/createNativeGuideServices';
 import { haptics } from './haptics';
-import { keepAwake } from './keepAwake';
+import { createKeepAwake } from './keepAwake';
 import { linkOpener } from './linkOpener';
 import { locationProvider } from './locationProvider';
 import { getProviderMap } from './map/getProviderMap';
@@ -20,7 +20,7 @@ export function createNativeServices(): Services {
     appState: appStateMonitor,
     clock: systemClock,
     haptics,
-    keepAwake,
+    keepAwake: createKeepAwake(),
     links: linkOpener,
     location: locationProvider,
     network: createNetworkMonitor(),
