@@ -31,6 +31,17 @@ describe('fixes', () => {
     );
   });
 
+  it('replaces a watcher that has delivered nothing for 15 s', async () => {
+    const { services } = await startStore();
+    emitFix(services);
+    const watchFixes = jest.spyOn(services.location, 'watchFixes');
+
+    services.clock.advance(15_000);
+    await flushPromises();
+
+    expect([watchFixes.mock.calls.length, services.location.getWatcherCount()]).toEqual([1, 1]);
+  });
+
   it('keeps the last position when an invalid fix arrives', async () => {
     const { services, store } = await startStore();
     emitFix(services);

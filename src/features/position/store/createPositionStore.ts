@@ -55,7 +55,8 @@ export function createPositionStore({
     }
 
     function handleFixTimeout() {
-      set({ isStale: true });
+      // On iOS a location error ends the watcher for good, so it is replaced.
+      stopWatcher();
       // Location services can be switched off without the app leaving the foreground.
       void refreshAccess();
     }
