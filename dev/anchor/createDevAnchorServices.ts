@@ -5,6 +5,7 @@ import type {
   AlarmVibration,
   AnchorServices,
   NotificationScheduler,
+  SystemVolume,
 } from '../../src/shared/services/anchorServices';
 import type { Simulator } from '../simulator/createSimulator';
 import { createBrowserAlarmPlayer } from './createBrowserAlarmPlayer';
@@ -41,6 +42,17 @@ function createLoggingVibration(logEvent: LogEvent): AlarmVibration {
   };
 }
 
+function createLoggingVolume(logEvent: LogEvent): SystemVolume {
+  let level = 0.5;
+  return {
+    getLevel: async () => level,
+    async setLevel(newLevel) {
+      level = newLevel;
+      logEvent(`System volume: ${level * 100} %`);
+    },
+  };
+}
+
 function createLoggingNotifications(logEvent: LogEvent): NotificationScheduler {
   return {
     configure: async () => {},
@@ -64,9 +76,6 @@ export function createDevAnchorServices(simulator: Simulator): AnchorServices {
     battery: { getStatus: async () => ({ levelPercent: 80, isPluggedIn: true, isCharging: true }) },
     notifications: createLoggingNotifications(logEvent),
     readiness: createSimulatedReadiness(logEvent),
-    systemVolume: {
-      getLevel: async () => 0.5,
-      setLevel: async (level) => logEvent(`System volume: ${level * 100} %`),
-    },
+    systemVolume: createLoggingVolume(logEvent),
   };
 }

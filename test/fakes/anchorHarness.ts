@@ -68,6 +68,14 @@ export function createAnchorHarness() {
       await waitForEffects();
     },
 
+    /** Like `sendFixes`, through the foreground watcher, which does not wait for slow effects. */
+    async sendForegroundFixes(distancesM: readonly number[]) {
+      for (const distanceM of distancesM) {
+        clock.advance(1000);
+        await harness.sendForegroundFix(harness.createFixAt(distanceM));
+      }
+    },
+
     /** Opens the app and arms at OPEN_WATER. */
     async openAndArm(radiusM = 30) {
       await harness.openApp();

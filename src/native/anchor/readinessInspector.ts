@@ -24,6 +24,12 @@ function openAppSettings() {
   return Linking.openSettings();
 }
 
+/** iOS lists an app's notifications in its settings only after the app has asked for them. */
+async function enableNotifications() {
+  const { status } = await getPermissionsAsync();
+  return status === 'undetermined' ? notificationScheduler.requestAccess() : openAppSettings();
+}
+
 async function getDoNotDisturbStatus(): Promise<ReadinessCheck['status']> {
   const filter = (await getPermissionsAsync()).android?.interruptionFilter;
   if (filter === INTERRUPTION_FILTER_NONE) return 'failed';
@@ -82,7 +88,7 @@ export const readinessInspector: ReadinessInspector = {
       {
         id: 'notifications',
         status: toStatus(await notificationScheduler.hasAccess()),
-        openSettings: openAppSettings,
+        openSettings: enableNotifications,
       },
       {
         id: 'preciseLocation',

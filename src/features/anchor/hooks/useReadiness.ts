@@ -24,9 +24,16 @@ export function useReadiness(): Readiness {
   );
   useEffect(() => void readChecks(), [polledAtMs, readChecks]);
 
-  return {
-    checks,
-    hasError,
-    openSettings: (check) => check.openSettings?.().then(readChecks, () => setHasError(true)),
-  };
+  async function openSettings(check: ReadinessCheck) {
+    try {
+      await check.openSettings?.();
+      // Android rejects a second tap while the first one's page is open.
+      setHasError(false);
+      await readChecks();
+    } catch {
+      setHasError(true);
+    }
+  }
+
+  return { checks, hasError, openSettings };
 }

@@ -23,6 +23,7 @@ const EFFECT_PROBLEMS = {
   alarmNotification: 'scheduling',
   storage: 'storage',
   sound: 'sound',
+  volume: 'sound',
   vibration: 'vibration',
   battery: 'battery',
 } as const satisfies Record<EffectName, string>;

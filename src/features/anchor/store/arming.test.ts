@@ -8,6 +8,12 @@ async function createOpenHarness() {
   return harness;
 }
 
+it('has the channels at launch, whose settings the readiness list opens before arming', async () => {
+  const { notifications } = (await createOpenHarness()).services;
+
+  expect(notifications.labels?.alarmChannel).toBe('Anchor alarm');
+});
+
 it('stores the current fix as the drop point', async () => {
   const watch = (await createArmedHarness()).getWatch();
 

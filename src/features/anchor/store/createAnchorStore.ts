@@ -30,7 +30,11 @@ import {
   createPauseEndEffect,
   createWatchdogEffect,
 } from './effects/notificationEffects';
-import { createSoundEffect, createVibrationEffect } from './effects/signalEffects';
+import {
+  createSoundEffect,
+  createVibrationEffect,
+  createVolumeEffect,
+} from './effects/signalEffects';
 
 /** Without fixes, ticks retry failed effects and notice a change of the clock. */
 const TICK_INTERVAL_MS = 2000;
@@ -53,8 +57,10 @@ export function createAnchorStore(dependencies: AnchorDependencies): StoreApi<An
 
   return createStore<AnchorState>((set, get) => {
     const runEffects = createEffectRunner({
+      clock,
       effects: {
         sound: createSoundEffect(dependencies),
+        volume: createVolumeEffect(dependencies),
         vibration: createVibrationEffect(dependencies),
         alarmNotification: createAlarmNotificationEffect(notifier, i18n),
         storage: ({ watch }) => watchStorage.save(watch),
@@ -162,7 +168,13 @@ export function createAnchorStore(dependencies: AnchorDependencies): StoreApi<An
         appState.subscribe(() => {
           if (appState.isForeground()) void refresh();
         });
-        await refresh();
+        // Android requests no fixes for a task that was started while location services were off,
+        // and its quick settings turn them on without a change of the app state.
+        position.subscribe(({ access }, { access: previousAccess }) => {
+          if (access === 'granted' && previousAccess === 'servicesOff') void refresh();
+        });
+        // The readiness list opens the alarm channel's settings, also before the first arming.
+        await Promise.allSettled([notifier.configure(), refresh()]);
       },
 
       async arm(radiusM) {
@@ -177,14 +189,14 @@ export function createAnchorStore(dependencies: AnchorDependencies): StoreApi<An
           await get().disarm();
           return 'trackingFailed';
         }
-        // The effect `notificationAccess` reports a prompt that failed or was declined.
-        await Promise.allSettled([notifier.requestAccess()]);
+        await notifier.requestAccess();
         await refresh();
         return 'armed';
       },
 
-      setTestingAlarm(isTestingAlarm) {
-        set({ isTestingAlarm });
+      async setTestingAlarm(isTestingAlarm) {
+        if (isTestingAlarm) await notifier.requestAccess();
+        set({ isTestingAlarm: isTestingAlarm && get().watch.state !== 'alarming' });
         return dispatch([{ type: 'tick' }]);
       },
 

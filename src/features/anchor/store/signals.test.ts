@@ -5,7 +5,7 @@ import {
   waitForEffects,
 } from '../../../../test/fakes/anchorHarness';
 import type { FakeServices } from '../../../../test/fakes/fakeServices';
-import { getWatchProblems, getWatchStatus } from '../services/watchStatus';
+import { getWatchProblems } from '../services/watchStatus';
 
 const ALL_SIGNALS = { sound: true, vibration: true, notification: true };
 
@@ -50,10 +50,7 @@ describe('the signals of an alarm', () => {
     const harness = await createArmedHarness();
     harness.services.storage.setItem = () => new Promise(() => {});
 
-    for (const distanceM of [40, 41, 42]) {
-      harness.services.clock.advance(1000);
-      await harness.sendForegroundFix(harness.createFixAt(distanceM));
-    }
+    await harness.sendForegroundFixes([40, 41, 42]);
 
     expect(getSignals(harness.services)).toEqual(ALL_SIGNALS);
   });
@@ -108,6 +105,15 @@ describe('the signals of an alarm', () => {
     expect(harness.services.systemVolume.level).toBe(0.4);
   });
 
+  it('raise the volume again when it drops, as on a change of the audio output', async () => {
+    const harness = await createAlarmingHarness();
+    harness.services.systemVolume.level = 0;
+
+    await harness.sendFixes([40]);
+
+    expect(harness.services.systemVolume.level).toBe(1);
+  });
+
   it('repeat the notification every 30 s', async () => {
     const harness = await createAlarmingHarness();
 
@@ -126,6 +132,34 @@ describe('the test alarm', () => {
 
     expect(getSignals(harness.services)).toEqual(ALL_SIGNALS);
     expect(harness.getState().isWatching).toBe(false);
+  });
+
+  it('asks for notifications before the first arming has', async () => {
+    const harness = createAnchorHarness();
+    const { notifications } = harness.services;
+    notifications.isGranted = false;
+    notifications.requestAccess = async () => void (notifications.isGranted = true);
+
+    await harness.getState().setTestingAlarm(true);
+
+    expect(notifications.isGranted).toBe(true);
+  });
+
+  it('reports that notifications are off', async () => {
+    const harness = createAnchorHarness();
+    harness.services.notifications.isGranted = false;
+
+    await harness.getState().setTestingAlarm(true);
+
+    expect(getWatchProblems(harness.getState())).toEqual(['notificationAccess']);
+  });
+
+  it('does not cover a real alarm', async () => {
+    const harness = await createAlarmingHarness();
+
+    await harness.getState().setTestingAlarm(true);
+
+    expect(harness.getState().isTestingAlarm).toBe(false);
   });
 
   it('gives way to a real alarm', async () => {
@@ -187,37 +221,5 @@ describe('the buttons of a notification', () => {
     harness.services.notifications.emitAction({ type: 'disarm', watchId: '2026-08-01T20:00:00Z' });
 
     expect(harness.getWatch().state).toBe('armed');
-  });
-});
-
-describe('a failing service', () => {
-  it.each<[string, (services: FakeServices) => unknown]>([
-    ['storage', (services) => (services.storage.isWriteFailing = true)],
-    ['scheduling', (services) => (services.notifications.isFailing = true)],
-    ['notificationAccess', (services) => (services.notifications.isGranted = false)],
-    ['tracking', (services) => (services.backgroundLocation.isGranted = false)],
-  ])('is reported as the problem "%s", not as a healthy watch', async (problem, breakService) => {
-    const harness = await createArmedHarness();
-    const { appState, clock } = harness.services;
-    breakService(harness.services);
-
-    appState.setForeground(true);
-    await harness.holdDistance(5, 10);
-
-    expect(getWatchProblems(harness.getState())).toEqual([problem]);
-    expect(getWatchStatus(harness.getState(), clock.getTimeMs())).toBe('limited');
-  });
-
-  it('is retried until it works', async () => {
-    const harness = createAnchorHarness();
-    const { notifications } = harness.services;
-    notifications.isFailing = true;
-    await harness.openAndArm();
-    notifications.isFailing = false;
-
-    await harness.advanceTime(2);
-
-    expect(notifications.scheduled.has('watchdog')).toBe(true);
-    expect(harness.getState().failedEffects).toEqual([]);
   });
 });

@@ -19,9 +19,10 @@ export function createNotifier({ services: { notifications }, i18n }: EffectDepe
 
   return {
     ...notifications,
+    configure,
+    /** Never rejects: the effect `notificationAccess` reports a failed or declined prompt. */
     async requestAccess() {
-      await configure();
-      await notifications.requestAccess();
+      await Promise.allSettled([configure().then(notifications.requestAccess)]);
     },
     async schedule(notification: LocalNotification) {
       await configure();

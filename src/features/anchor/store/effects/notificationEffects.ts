@@ -102,10 +102,11 @@ export function createPauseEndEffect(notifier: NotificationScheduler, i18n: I18n
 export function createNotificationAccessEffect(notifier: NotificationScheduler): Effect {
   let checkedRefreshCount: number | null = null;
 
-  return async ({ watch, refreshCount }) => {
-    if (watch.state === 'off' || refreshCount === checkedRefreshCount) return;
+  return async ({ watch, isTestingAlarm, refreshCount }) => {
+    const isAccessRequired = watch.state !== 'off' || isTestingAlarm;
+    if (!isAccessRequired || refreshCount === checkedRefreshCount) return;
     if (!(await notifier.hasAccess())) {
-      throw new Error('notifications.hasAccess() is false during a watch');
+      throw new Error('notifications.hasAccess() is false during a watch or a test alarm');
     }
     checkedRefreshCount = refreshCount;
   };

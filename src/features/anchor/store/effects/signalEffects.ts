@@ -8,26 +8,12 @@ function isSignalDue({ watch, isTestingAlarm }: EffectInput): boolean {
 }
 
 export function createSoundEffect({ services, i18n }: EffectDependencies): Effect {
-  const { alarmPlayer, systemVolume } = services;
+  const { alarmPlayer } = services;
   /** Also true after a start that threw, because the player may sound all the same. */
   let isPlayerInUse = false;
   let startedAtMs: number | null = null;
   /** True from a restart until the player is seen playing. */
   let hasStalled = false;
-  let previousVolume: number | null = null;
-
-  async function raiseVolume() {
-    if (previousVolume !== null) return;
-    const level = await systemVolume.getLevel();
-    await systemVolume.setLevel(1);
-    previousVolume = level;
-  }
-
-  async function restoreVolume() {
-    if (previousVolume === null) return;
-    await systemVolume.setLevel(previousVolume);
-    previousVolume = null;
-  }
 
   async function keepPlaying(nowMs: number) {
     if (startedAtMs !== null && alarmPlayer.isPlaying()) {
@@ -44,21 +30,27 @@ export function createSoundEffect({ services, i18n }: EffectDependencies): Effec
   }
 
   async function stopPlaying() {
-    if (!isPlayerInUse) return;
+    if (!isPlayerInUse && startedAtMs === null) return;
     await alarmPlayer.stop();
     isPlayerInUse = false;
     startedAtMs = null;
   }
 
+  return (input) => (isSignalDue(input) ? keepPlaying(input.nowMs) : stopPlaying());
+}
+
+/** Reads the level at every run: each audio output has its own, and headphones can disconnect. */
+export function createVolumeEffect({ services: { systemVolume } }: EffectDependencies): Effect {
+  let previousLevel: number | null = null;
+
   return async (input) => {
-    if (!isSignalDue(input)) {
-      await stopPlaying();
-      return restoreVolume();
-    }
-    try {
-      await raiseVolume();
-    } finally {
-      await keepPlaying(input.nowMs);
+    if (isSignalDue(input)) {
+      const level = await systemVolume.getLevel();
+      previousLevel ??= level;
+      if (level < 1) await systemVolume.setLevel(1);
+    } else if (previousLevel !== null) {
+      await systemVolume.setLevel(previousLevel);
+      previousLevel = null;
     }
   };
 }
