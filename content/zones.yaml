@@ -115,7 +115,7 @@
   entryNoticeEn: >-
     Motorboats need a permit. When last known (December 2024), permits were suspended. Confirm with
     Linthwerk.
-  legalSource: Schifffahrtsverordnung für den Linthkanal (GL VII D/41/4) Art. 2–11
+  legalSource: Verordnung über die Schifffahrt auf dem Linthkanal (GL VII D/41/4) Art. 2–11
 
 - id: outer-shore
   type: speedShore
@@ -379,7 +379,7 @@
   bannedSports: [kite]
   name: Östlicher Obersee, Kanton Schwyz
   nameEn: Eastern Obersee, canton of Schwyz
-  description: Kein Kitesurfen östlich der Linie Lachner Aahorn – Einfahrt des Jachthafens Stampf.
+  description: Kein Kitesurfen östlich der Linie Lachner Aahorn – Einfahrt des Yachthafens Stampf.
   descriptionEn: No kitesurfing east of the line from the Lachen Aahorn to the entrance of Stampf harbour.
   legalSource: Kitesurf-Verordnung SZ (SRSZ 784.331) § 3
 

@@ -45,7 +45,7 @@ shoals:
   - { name: Stierenstein, position: [47.2475, 8.6534] }
   - { name: Naglikon, position: [47.2509, 8.6368] }
 
-# Placed by hand. The names of towns come from towns.tsv.
+# Model-placed. The names of towns come from towns.tsv.
 labels:
   - { name: Zürichsee, kind: water, minZoom: 8, position: [47.2335, 8.6985] }
   - { name: Walensee, kind: water, minZoom: 8, position: [47.1235, 9.1925] }

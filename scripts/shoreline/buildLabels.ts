@@ -56,7 +56,7 @@ interface LabelSources {
   stations: readonly ShipStation[];
 }
 
-/** Returns all labels by minZoom; within one zoom, hand-placed ones first, then by population. */
+/** Returns all labels by minZoom; within one zoom, `features.labels` first, towns by population. */
 export function buildLabels({ waters, features, towns, stations }: LabelSources): Label[] {
   const lakeWaters = waters.filter(({ lake }) => lake !== 'linth');
   const lakes = simplifyArea(
