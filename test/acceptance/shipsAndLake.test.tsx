@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Timetable } from '../../src/features/content/core';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { createDeparture, createTimetable } from '../fakes/timetable';
-import { flushEffects, pressButton, pressTab, renderApp } from './renderApp';
+import { flushEffects, pressButton, pressByRole, pressTab, renderApp } from './renderApp';
 
 const HOUR_MS = 3_600_000;
 
@@ -57,6 +57,17 @@ describe('Ship Stations', () => {
     expect(services.links.openedUrls).toEqual(['https://www.zsg.ch']);
   });
 
+  it("shows the operator's address when its website fails to open", async () => {
+    const services = await openStation(
+      createTimetable([createDeparture()], { isProvisional: true }),
+    );
+    services.links.openWebPage = () => Promise.reject(new Error('No browser'));
+
+    await pressByRole('link', /Provisional times/);
+
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/did not open.*zsg\.ch/);
+  });
+
   it('says that provisional times are provisional', async () => {
     await openStation(createTimetable([createDeparture()], { isProvisional: true }));
 
@@ -109,6 +120,15 @@ describe('Lake Conditions', () => {
     await pressButton(/Temperature of Lake Zurich/);
 
     expect(services.links.openedUrls).toEqual(['https://www.wasserschutzpolizei.ch']);
+  });
+
+  it("shows the water police's address when their website fails to open", async () => {
+    const services = await openLakeTab();
+    services.links.openWebPage = () => Promise.reject(new Error('No browser'));
+
+    await pressButton(/Temperature of Lake Zurich/);
+
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/did not open.*wasserschutzpolizei/);
   });
 
   it('recovers from a failed first request', async () => {

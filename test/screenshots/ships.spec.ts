@@ -1,9 +1,8 @@
+import { sizes } from '../../src/shared/design/tokens';
 import { captureScreens } from './captureScreens';
 
-const WIDE_LAYOUT_WIDTH = 720;
-
 captureScreens('ships', async ({ page, t, open, capture }) => {
-  const isWideLayout = (page.viewportSize()?.width ?? 0) >= WIDE_LAYOUT_WIDTH;
+  const isWideLayout = (page.viewportSize()?.width ?? 0) >= sizes.wideLayoutWidth;
   const searchField = page.getByRole('searchbox', { name: t('ships.search') });
 
   async function openStation(name: string) {

@@ -11,7 +11,7 @@ const rowSchema = z.object({
   station: z.object({ no: z.string() }),
   parameterName: z.string(),
   timestamp: z.string().datetime({ offset: true }),
-  value: z.number().nullable(),
+  value: z.number().finite().nullable(),
 });
 
 const responseSchema = z.object({

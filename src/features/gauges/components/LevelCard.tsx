@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  difference: { alignItems: 'flex-end' },
+  difference: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -3,8 +3,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { Card } from '../../../shared/components/Card';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { ListGroup } from '../../../shared/components/ListGroup';
 import { Notice } from '../../../shared/components/Notice';
 import { OfflineBadge } from '../../../shared/components/OfflineBadge';
 import { Screen } from '../../../shared/components/Screen';
@@ -78,9 +78,9 @@ export function LakeConditionsScreen() {
           message={t('gauges.failed.message')}
           action={retryAction}
         />
-        <Card style={styles.linkCard}>
+        <ListGroup>
           <WaterPoliceRow />
-        </Card>
+        </ListGroup>
       </>
     );
   }
@@ -112,5 +112,4 @@ export function LakeConditionsScreen() {
 
 const styles = StyleSheet.create({
   content: { maxWidth: '100%' },
-  linkCard: { padding: 0 },
 });

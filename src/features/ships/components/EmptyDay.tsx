@@ -8,7 +8,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { spacing } from '../../../shared/design/tokens';
 import { selectText } from '../../../shared/i18n/language';
 import { useLanguage } from '../../../shared/i18n/useLanguage';
-import { useOperatorAction } from '../hooks/useOperatorAction';
+import { useOperatorLink } from '../hooks/useOperatorLink';
 import { formatDay } from '../services/departureTexts';
 import type { ServiceDay } from '../services/serviceCalendar';
 import {
@@ -37,7 +37,7 @@ export function EmptyDay({ schedule, day, now, onSelectDate }: EmptyDayProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { operator } = schedule;
-  const operatorAction = useOperatorAction(operator);
+  const { action: operatorAction, failureDialog } = useOperatorLink(operator);
   const reason = getEmptyReason(schedule, day);
   const nextDate = useMemo(() => findNextServiceDate(schedule, day.date), [schedule, day.date]);
   const nextDateAction =
@@ -61,6 +61,7 @@ export function EmptyDay({ schedule, day, now, onSelectDate }: EmptyDayProps) {
       />
       {isNotCovered && note !== undefined && <Notice tone="neutral" message={note} />}
       {isNotCovered && nextDateAction && <Button variant="text" tone="ship" {...nextDateAction} />}
+      {failureDialog}
     </View>
   );
 }

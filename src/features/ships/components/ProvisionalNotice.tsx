@@ -6,7 +6,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { createStyleHook } from '../../../shared/design/theme';
 import { radii, sizes, spacing } from '../../../shared/design/tokens';
 import type { ShipOperator } from '../../content/core';
-import { useOperatorAction } from '../hooks/useOperatorAction';
+import { useOperatorLink } from '../hooks/useOperatorLink';
 
 interface ProvisionalNoticeProps {
   /** With an operator, the whole notice is a link to its website. */
@@ -17,7 +17,7 @@ interface ProvisionalNoticeProps {
 export function ProvisionalNotice({ operator }: ProvisionalNoticeProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const action = useOperatorAction(operator);
+  const { action, failureDialog } = useOperatorLink(operator);
   const content = (
     <>
       <Icon name="information-outline" size={20} color="warning" />
@@ -33,10 +33,13 @@ export function ProvisionalNotice({ operator }: ProvisionalNoticeProps) {
   );
   if (!action) return <View style={styles.notice}>{content}</View>;
   return (
-    <Touchable role="link" onPress={action.onPress} style={styles.notice}>
-      {content}
-      <Icon name="open-in-new" size={20} color="warning" />
-    </Touchable>
+    <>
+      <Touchable role="link" onPress={action.onPress} style={styles.notice}>
+        {content}
+        <Icon name="open-in-new" size={20} color="warning" />
+      </Touchable>
+      {failureDialog}
+    </>
   );
 }
 

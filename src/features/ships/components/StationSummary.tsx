@@ -5,7 +5,7 @@ import { ListGroup } from '../../../shared/components/ListGroup';
 import { Notice } from '../../../shared/components/Notice';
 import { spacing } from '../../../shared/design/tokens';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useOperatorAction } from '../hooks/useOperatorAction';
+import { useOperatorLink } from '../hooks/useOperatorLink';
 import { useStationSchedules } from '../hooks/useStationSchedules';
 import { useSwissNow } from '../hooks/useSwissNow';
 import {
@@ -31,7 +31,7 @@ export function StationSummary({ stationId }: StationSummaryProps) {
   const navigation = useAppNavigation();
   const now = useSwissNow();
   const schedule = useStationSchedules().get(stationId);
-  const operatorAction = useOperatorAction(schedule?.operator);
+  const { action: operatorAction, failureDialog } = useOperatorLink(schedule?.operator);
   if (!schedule) return null;
 
   const next = findNextDeparture(schedule, now);
@@ -70,6 +70,7 @@ export function StationSummary({ stationId }: StationSummaryProps) {
         label={t('ships.fullTimetable')}
         onPress={() => navigation.navigate('StationDetail', { stationId })}
       />
+      {failureDialog}
     </View>
   );
 }

@@ -35,15 +35,14 @@ export const gauges: typeof english = {
     unavailable: 'Die letzten 7 Tage sind zurzeit nicht verfügbar.',
   },
   offline: {
-    cached: 'Das sind die zuletzt empfangenen Werte. Neue kommen, sobald du wieder online bist.',
+    cached: 'Du siehst die zuletzt empfangenen Werte. Online kommen neue.',
     title: 'Noch keine Messwerte',
     message: 'Geh einmal online. Danach bleiben die letzten Werte auch offline verfügbar.',
   },
   failed: {
     title: 'Aktualisieren fehlgeschlagen',
-    cached:
-      'Das sind die zuletzt empfangenen Werte. Zieh in einer Minute nach unten, um neu zu laden.',
-    message: 'Der Messdienst des Bundes antwortet nicht. Versuche es in einer Minute nochmals.',
+    cached: 'Du siehst die zuletzt empfangenen Werte. Seelotse versucht es jede Minute erneut.',
+    message: 'Der Messdienst des Bundes antwortet nicht. Versuch es in einer Minute nochmals.',
   },
   source: 'Schweizer Zeit. Die Seepegel haben kein Thermometer.\nQuelle: Bundesamt für Umwelt BAFU',
 };

@@ -46,7 +46,7 @@ export const ships: typeof english = {
     noService: {
       short: 'Heute keine Abfahrten',
       title: 'Keine Abfahrten an diesem Tag',
-      message: 'Versuche einen anderen Tag oder eine Station in der Nähe.',
+      message: 'Versuch einen anderen Tag oder eine Station in der Nähe.',
     },
     allDeparted: {
       short: 'Heute keine Abfahrten mehr',

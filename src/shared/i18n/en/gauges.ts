@@ -39,7 +39,7 @@ export const gauges = {
   },
   failed: {
     title: 'Could not update the values',
-    cached: 'These are the last ones received. Pull down to try again in a minute.',
+    cached: 'These are the last ones received. Seelotse tries again every minute.',
     message: 'The federal measuring service did not answer. Try again in a minute.',
   },
   source:
