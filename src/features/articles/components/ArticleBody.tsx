@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Markdown from 'react-native-markdown-display';
 import { LinkFailureDialog, useLinkOpener } from '../../contacts';
 import { webUrlSchema } from '../../content/core';
@@ -8,7 +9,8 @@ interface ArticleBodyProps {
   markdown: string;
 }
 
-export function ArticleBody({ markdown }: ArticleBodyProps) {
+/** Memoised, because each render of Markdown gives its nodes new keys and so remounts them. */
+export const ArticleBody = memo(function ArticleBody({ markdown }: ArticleBodyProps) {
   const styles = useMarkdownStyles();
   const { openWebPage, failure, clearFailure } = useLinkOpener();
 
@@ -26,4 +28,4 @@ export function ArticleBody({ markdown }: ArticleBodyProps) {
       <LinkFailureDialog failure={failure} onDismiss={clearFailure} />
     </>
   );
-}
+});

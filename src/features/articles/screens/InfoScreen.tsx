@@ -1,43 +1,35 @@
-import { Fragment, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../shared/components/ChipRow';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { FilterChip } from '../../../shared/components/FilterChip';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Screen } from '../../../shared/components/Screen';
-import { ScrollContent } from '../../../shared/components/ScrollContent';
+import { contentStyles } from '../../../shared/components/ScrollContent';
 import { SearchField } from '../../../shared/components/SearchField';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
 import { SplitView } from '../../../shared/components/SplitView';
+import { spacing } from '../../../shared/design/tokens';
 import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { createSearchEntries, searchEntries } from '../../../shared/text/search';
 import { EmergencyButton } from '../../contacts';
 import { ARTICLE_SECTIONS, type ArticleSection } from '../../content/core';
 import { ArticlePane } from '../components/ArticlePane';
 import { ArticleRow } from '../components/ArticleRow';
 import { SECTION_SYMBOLS } from '../components/articleSymbols';
 import { EmergencyActions } from '../components/EmergencyActions';
-import { useArticles } from '../hooks/useArticles';
+import { useArticleSearch } from '../hooks/useArticleSearch';
 
 export function InfoScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isWideLayout = useIsWideLayout();
-  const articles = useArticles();
   const [query, setQuery] = useState('');
   const [selectedSection, setSelectedSection] = useState<ArticleSection | null>(null);
   const [selectedArticleId, setSelectedArticleId] = useState<string | null>(null);
 
-  const entries = useMemo(
-    () =>
-      createSearchEntries(articles, ({ title, summary, bodyMarkdown }) =>
-        [title, summary, bodyMarkdown].join(' '),
-      ),
-    [articles],
-  );
-  const matches = searchEntries(entries, query);
-  const isSearching = query.trim() !== '';
+  const { isSearching, matches } = useArticleSearch(query);
   const groups = (selectedSection ? [selectedSection] : ARTICLE_SECTIONS)
     .map((section) => ({
       section,
@@ -59,8 +51,8 @@ export function InfoScreen() {
     setSelectedSection(null);
   }
 
-  const list = (
-    <ScrollContent keyboardDismissMode="on-drag">
+  const filterBar = (
+    <View style={styles.stack}>
       <SearchField label={t('articles.search')} value={query} onChangeText={setQuery} />
       <ChipRow>
         {ARTICLE_SECTIONS.map((section) => (
@@ -73,8 +65,29 @@ export function InfoScreen() {
           />
         ))}
       </ChipRow>
-      {groups.map(({ section, members, hasNumbers }) => (
-        <Fragment key={section}>
+    </View>
+  );
+
+  const list = (
+    <FlatList
+      data={groups}
+      keyExtractor={({ section }) => section}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyles.container}
+      ListHeaderComponent={filterBar}
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify-close"
+          title={t('articles.empty.title')}
+          message={t('articles.empty.message')}
+          action={{ label: t('articles.empty.action'), onPress: clearFilters }}
+        />
+      }
+      renderItem={({ item: { section, members, hasNumbers } }) => (
+        <View style={styles.stack}>
           <SectionTitle>{t(`articles.sections.${section}`)}</SectionTitle>
           {hasNumbers && <EmergencyActions />}
           <ListGroup>
@@ -87,17 +100,9 @@ export function InfoScreen() {
               />
             ))}
           </ListGroup>
-        </Fragment>
-      ))}
-      {groups.length === 0 && (
-        <EmptyState
-          icon="magnify-close"
-          title={t('articles.empty.title')}
-          message={t('articles.empty.message')}
-          action={{ label: t('articles.empty.action'), onPress: clearFilters }}
-        />
+        </View>
       )}
-    </ScrollContent>
+    />
   );
 
   return (
@@ -106,3 +111,7 @@ export function InfoScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+});
