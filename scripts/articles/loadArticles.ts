@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 import { listImageKeys } from '../../src/features/articles/core';
 import { infoArticleSchema, type InfoArticle } from '../../src/features/content/core';
 import type { Language } from '../../src/shared/i18n/language';
+import { addSoftHyphens } from '../shared/addSoftHyphens';
 import { joinNumbersToUnits } from '../shared/joinNumbersToUnits';
 import { parseWithSchema } from '../shared/parseWithSchema';
 
@@ -36,13 +37,13 @@ export function loadArticles(): InfoArticle[] {
     return {
       id,
       section,
-      title: de.title,
+      title: addSoftHyphens(de.title),
       bodyMarkdown,
       imageKeys: listImageKeys(bodyMarkdown),
       titleEn: en.title,
       bodyMarkdownEn: readBody(id, 'en'),
-      summary: de.summary,
-      summaryEn: en.summary,
+      summary: joinNumbersToUnits(de.summary),
+      summaryEn: joinNumbersToUnits(en.summary),
       sources: de.sources,
       sourcesEn: en.sources,
       compiledOn,

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { contactSchema, type Contact } from '../../src/features/content/core';
+import { addSoftHyphens } from '../shared/addSoftHyphens';
 import { readTable } from '../shared/readTable';
 
 const contactRowSchema = z.object({
@@ -21,7 +22,7 @@ export function loadContacts(): Contact[] {
   return readTable('content/contacts.tsv', contactRowSchema).map((row) => ({
     id: row.id,
     group: row.group,
-    label: row.label,
+    label: addSoftHyphens(row.label),
     phone: row.phone?.replaceAll(' ', '') ?? null,
     url: row.url ?? null,
     labelEn: row.label_en,

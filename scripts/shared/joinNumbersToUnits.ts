@@ -1,4 +1,4 @@
 /** Puts a no-break space between each number and its unit, so that "150 m" never splits. */
 export function joinNumbersToUnits(text: string): string {
-  return text.replace(/(\d) (m|cm|km|kn|kW|N|t)\b/g, '$1\u00a0$2');
+  return text.replace(/(\d) (m|cm|km|kn|kW|N|t|hours|Stunden)\b/g, '$1\u00a0$2');
 }

@@ -35,12 +35,14 @@ export function EmergencyNumbers() {
         onPress={() => void dialNumber(LAKE_RESCUE_NUMBER)}
         style={styles.mainButton}
       >
-        <AppText variant="readoutLarge" color="onAccent">
-          {LAKE_RESCUE_NUMBER}
-        </AppText>
-        <AppText variant="heading" color="onAccent" style={styles.mainLabel}>
-          {lakeRescueName}
-        </AppText>
+        <View style={styles.mainTexts}>
+          <AppText variant="readoutLarge" color="onAccent">
+            {LAKE_RESCUE_NUMBER}
+          </AppText>
+          <AppText variant="heading" color="onAccent">
+            {lakeRescueName}
+          </AppText>
+        </View>
         <View style={styles.phoneCircle}>
           <Icon name="phone" size={26} color="danger" />
         </View>
@@ -79,16 +81,15 @@ const useStyles = createStyleHook((colors) => ({
   grid: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   mainButton: {
-    minHeight: 80,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.danger,
   },
-  mainLabel: { flex: 1 },
+  mainTexts: { flex: 1 },
   phoneCircle: { padding: 11, borderRadius: radii.full, backgroundColor: colors.onAccent },
   button: {
     flexGrow: 1,

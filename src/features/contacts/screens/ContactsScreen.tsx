@@ -32,6 +32,7 @@ export function ContactsScreen() {
       <FlatList
         data={groups.filter(({ key }) => selectedGroup === null || key === selectedGroup)}
         initialNumToRender={1}
+        maxToRenderPerBatch={1}
         contentContainerStyle={contentStyles.container}
         ListHeaderComponent={
           <ChipRow>

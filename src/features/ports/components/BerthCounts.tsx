@@ -12,8 +12,11 @@ export function BerthCounts({ port }: BerthCountsProps) {
   function createStat(label: string, count: number | null, isConfirmed = false): Stat {
     if (count !== null) return { label, value: String(count) };
     if (isConfirmed) {
-      const unit = t('ports.countUnknown');
-      return { label, value: t('ports.available'), unit, isText: true, color: 'safe' };
+      return {
+        label: t('ports.countUnknown', { label }),
+        value: t('ports.confirmed'),
+        color: 'safe',
+      };
     }
     return { label, value: t('common.notKnown'), isText: true, color: 'textSecondary' };
   }

@@ -29,7 +29,7 @@ export const PortCard = memo(function PortCard({
     <ListCard
       {...MARKER_STYLES.port}
       title={port.name}
-      subtitle={[port.municipality, t(`common.lakes.${port.lake}`)].filter(Boolean).join(' · ')}
+      subtitle={port.municipality ?? t(`common.lakes.${port.lake}`)}
       distanceM={distanceM}
       isSelected={isSelected}
       onPress={() => onSelect(port.id)}

@@ -2,7 +2,7 @@ import type { ports as english } from '../en/ports';
 
 export const ports: typeof english = {
   detailTitle: 'Hafen',
-  search: 'Nach Name oder Ort suchen',
+  search: 'Hafen oder Ort suchen',
   lake: 'See',
   allLakes: 'Alle',
   requirements: {
@@ -36,8 +36,8 @@ export const ports: typeof english = {
   },
   moorings: 'Liegeplätze',
   guestAccess: { public: 'Gästeplätze', restaurant: 'Restaurantplätze' },
-  available: 'Ja',
-  countUnknown: '(Zahl unbekannt)',
+  confirmed: 'Ja',
+  countUnknown: '{{label}},\nZahl nicht bekannt',
   guestRules: 'Für Gäste',
   facilities: 'Infrastruktur',
   unconfirmedFacilities: 'Nicht bestätigt, frag vorher nach:',
