@@ -35,14 +35,18 @@ export const DepartureRow = memo(function DepartureRow({
         {time}
       </AppText>
       <View style={styles.texts}>
-        <AppText color={color}>{direction}</AppText>
+        <View style={styles.directionRow}>
+          <AppText color={color} style={styles.direction}>
+            {direction}
+          </AppText>
+          {line !== '' && <Badge label={line} tone={hasDeparted ? 'neutral' : 'ship'} />}
+        </View>
         {route !== null && (
           <AppText variant="detail" color="textSecondary" numberOfLines={1}>
             {route}
           </AppText>
         )}
       </View>
-      {line !== '' && <Badge label={line} tone={hasDeparted ? 'neutral' : 'ship'} />}
     </>
   );
 
@@ -81,4 +85,11 @@ const styles = StyleSheet.create({
   },
   time: { minWidth: 54 },
   texts: { flex: 1 },
+  directionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  direction: { flexGrow: 1, flexShrink: 1 },
 });

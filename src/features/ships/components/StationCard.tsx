@@ -46,7 +46,7 @@ export const StationCard = memo(function StationCard({
     >
       {next && (
         <>
-          <AppText variant="detail" numberOfLines={2}>
+          <AppText variant="detail">
             <AppText variant="label" isTabular>
               {next.departure.time}
             </AppText>{' '}

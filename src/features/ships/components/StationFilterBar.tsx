@@ -44,5 +44,5 @@ export function StationFilterBar({ filter, onChange }: StationFilterBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  bar: { gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Screen } from '../../../shared/components/Screen';
 import { contentStyles } from '../../../shared/components/ScrollContent';
@@ -39,37 +39,37 @@ export function StationsScreen() {
   );
 
   const list = (
-    <>
-      <StationFilterBar filter={filter} onChange={setFilter} />
-      <FlatList
-        data={rows}
-        keyExtractor={({ schedule }) => schedule.station.id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={[contentStyles.container, styles.list]}
-        ListHeaderComponent={
-          isProvisional && rows.length > 0 && !isWideLayout ? <ProvisionalNotice /> : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            tone="ship"
-            title={t('ships.noMatch.title')}
-            message={t('ships.noMatch.message')}
-            action={{ label: t('ships.noMatch.action'), onPress: () => setFilter(EMPTY_FILTER) }}
-          />
-        }
-        renderItem={({ item: { schedule, distanceM } }) => (
-          <StationCard
-            schedule={schedule}
-            distanceM={distanceM}
-            now={now}
-            isSelected={schedule === shownSchedule}
-            onPress={openStation}
-          />
-        )}
-      />
-    </>
+    <FlatList
+      data={rows}
+      keyExtractor={({ schedule }) => schedule.station.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[contentStyles.container, styles.stack]}
+      ListHeaderComponent={
+        <View style={styles.stack}>
+          <StationFilterBar filter={filter} onChange={setFilter} />
+          {isProvisional && rows.length > 0 && <ProvisionalNotice />}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          tone="ship"
+          title={t('ships.noMatch.title')}
+          message={t('ships.noMatch.message')}
+          action={{ label: t('ships.noMatch.action'), onPress: () => setFilter(EMPTY_FILTER) }}
+        />
+      }
+      renderItem={({ item: { schedule, distanceM } }) => (
+        <StationCard
+          schedule={schedule}
+          distanceM={distanceM}
+          now={now}
+          isSelected={schedule === shownSchedule}
+          onPress={openStation}
+        />
+      )}
+    />
   );
 
   return (
@@ -80,5 +80,5 @@ export function StationsScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
+  stack: { gap: spacing.sm },
 });
