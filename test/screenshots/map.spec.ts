@@ -30,6 +30,10 @@ captureScreens('map', async ({ page, t, open, capture }) => {
   await open({ simulator: { route: ROUTES.crossing } });
   await page.getByText('25.0').waitFor();
   await capture('under-way');
+  await page.mouse.click(120, page.viewportSize().height * 0.45);
+  await page.getByRole('button', { name: t('common.close') }).waitFor();
+  await capture('spot');
+  await clickButton(t('common.close'));
   await clickButton(t('map.controls.layers'));
   await capture('layers');
   await clickButton(t('common.close'));

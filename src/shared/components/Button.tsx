@@ -15,6 +15,8 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Limits the label's growth where the button has no room to grow. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  maxFontScale = 2,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -47,7 +50,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[contentColor]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={contentColor} />}
-      <AppText variant="bodyStrong" color={contentColor} isCentered style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={contentColor}
+        isCentered
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

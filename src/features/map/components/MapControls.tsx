@@ -26,6 +26,7 @@ export function MapControls({ isFollowing, onCentre, onZoomBy, onShowLayers }: M
           icon="anchor"
           label={t('map.controls.anchor')}
           onPress={() => navigation.navigate('AnchorGuard')}
+          maxFontScale={1.4}
           style={styles.anchorButton}
         />
         <IconButton

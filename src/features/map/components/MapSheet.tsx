@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,32 +12,30 @@ import { createStyleHook } from '../../../shared/design/theme';
 import { radii, shadows, sizes, spacing } from '../../../shared/design/tokens';
 import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
 import { useBackHandler } from '../../../shared/navigation/useBackHandler';
-
-/** The bottom sheet opens to at most this fraction of the map's height. */
-export const SHEET_HEIGHT_FRACTION = 0.55;
-
-const SNAP_POINTS = [`${SHEET_HEIGHT_FRACTION * 100}%`];
-
-/** The bottom sheet never covers the speed bar. */
-const SPEED_BAR_CLEARANCE = 84;
+import { CONTROL_CLEARANCE, SPEED_BAR_CLEARANCE } from '../services/layout';
 
 interface MapSheetProps {
+  /** The bottom sheet opens to this height, or to that of shorter content. */
+  openHeight: number;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet on phones and a side panel in the wide layout. The map stays usable. */
-export function MapSheet({ onClose, children }: MapSheetProps) {
+export function MapSheet({ openHeight, onClose, children }: MapSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   useBackHandler(useIsFocused(), onClose);
 
+  const snapPoints = useMemo(() => [openHeight], [openHeight]);
   const renderHandle = useCallback(() => <SheetHeader hasGrip onClose={onClose} />, [onClose]);
 
   if (isWideLayout) {
     return (
-      <View style={[styles.panelArea, { top: insets.top, right: insets.right }]}>
+      <View
+        style={[styles.panelArea, { top: insets.top, right: insets.right + CONTROL_CLEARANCE }]}
+      >
         <View style={[styles.surface, styles.panel]}>
           <SheetHeader hasGrip={false} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
@@ -50,7 +48,7 @@ export function MapSheet({ onClose, children }: MapSheetProps) {
     <BottomSheet
       // As one accessible element, the sheet would hide its content from screen readers.
       accessible={false}
-      snapPoints={SNAP_POINTS}
+      snapPoints={snapPoints}
       topInset={insets.top + SPEED_BAR_CLEARANCE}
       enablePanDownToClose
       onClose={onClose}

@@ -18,7 +18,7 @@ export function SelectionContent({ selection }: SelectionContentProps) {
   switch (selection.kind) {
     case 'layers':
       return <LayerSettings />;
-    case 'rules':
+    case 'spot':
       return <ZoneDetail position={selection.position} />;
     case 'port':
       return <PortDetail portId={selection.id} />;

@@ -11,7 +11,7 @@ import { useZonesStore, ZoneBanners, ZoneChips } from '../../zones';
 import { PositionChip } from './PositionChip';
 import { SpeedBar } from './SpeedBar';
 
-const MAX_WIDTH = 420;
+const MAX_WIDTH = 410;
 
 interface StatusOverlayProps {
   onEnableLocation: () => void;

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { isInsideCoverage } from '../../../shared/geo/coverage';
 import { useServices } from '../../../shared/services/ServicesContext';
@@ -15,10 +15,9 @@ const KEEP_AWAKE_TAG = 'followMode';
 export function useFollowMode(isEnabled: boolean, centerOn: (position: LatLon) => void): void {
   const { keepAwake } = useServices();
   const positionStore = usePositionStoreApi();
-  const isActive = useIsFocused() && isEnabled;
 
-  useEffect(() => {
-    if (!isActive) return;
+  const startFollowing = useCallback(() => {
+    if (!isEnabled) return;
     let isAwake = false;
 
     function setAwake(shouldStayAwake: boolean) {
@@ -38,5 +37,7 @@ export function useFollowMode(isEnabled: boolean, centerOn: (position: LatLon) =
       unsubscribe();
       setAwake(false);
     };
-  }, [centerOn, isActive, keepAwake, positionStore]);
+  }, [centerOn, isEnabled, keepAwake, positionStore]);
+
+  useFocusEffect(startFollowing);
 }

@@ -1,6 +1,6 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useBottomTabBarHeight, type BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../shared/design/tokens';
 import type { LatLon } from '../../../shared/geo/coordinates';
@@ -10,13 +10,14 @@ import { useServices } from '../../../shared/services/ServicesContext';
 import { usePositionStoreApi } from '../../position';
 import { LiveMap } from '../components/LiveMap';
 import { MapControls } from '../components/MapControls';
-import { MapSheet, SHEET_HEIGHT_FRACTION } from '../components/MapSheet';
+import { MapSheet } from '../components/MapSheet';
 import { SelectionContent } from '../components/SelectionContent';
 import { StatusOverlay } from '../components/StatusOverlay';
 import { useEnableLocation } from '../hooks/useEnableLocation';
 import { OVERVIEW_CAMERA, useMapCamera } from '../hooks/useMapCamera';
 import { useMapPadding } from '../hooks/useMapPadding';
 import { useSelection } from '../hooks/useSelection';
+import { SHEET_HEIGHT_FRACTION } from '../services/layout';
 
 export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>) {
   const navigation = useAppNavigation();
@@ -24,7 +25,8 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>) {
   const { haptics } = useServices();
   const positionStore = usePositionStoreApi();
   const { enableLocation, accessDialog } = useEnableLocation();
-  const [mapHeight, setMapHeight] = useState(0);
+  const sheetHeight =
+    (useWindowDimensions().height - useBottomTabBarHeight()) * SHEET_HEIGHT_FRACTION;
 
   const focus = route.params?.focus;
   const {
@@ -40,7 +42,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>) {
     selectedPosition,
     focus,
   );
-  const padding = useMapPadding(selection !== null, mapHeight * SHEET_HEIGHT_FRACTION);
+  const padding = useMapPadding(selection !== null, sheetHeight);
   const closeSheet = useCallback(() => select(null), [select]);
 
   const addPoint = useCallback(
@@ -59,11 +61,11 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>) {
 
   function showCurrentRules() {
     const { motion } = positionStore.getState();
-    if (motion) select({ kind: 'rules', position: motion.fix });
+    if (motion) select({ kind: 'spot', position: motion.fix });
   }
 
   return (
-    <View style={styles.screen} onLayout={(event) => setMapHeight(event.nativeEvent.layout.height)}>
+    <View style={styles.screen}>
       <LiveMap
         ref={mapRef}
         initialCamera={OVERVIEW_CAMERA}
@@ -76,13 +78,15 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>) {
         onPanStart={stopFollowing}
         onCameraChange={trackCamera}
       />
-      <View style={[styles.overlay, { top: insets.top, left: insets.left, right: padding.right }]}>
+      <View style={[styles.overlay, { top: insets.top, left: insets.left, right: insets.right }]}>
         <MapControls
           isFollowing={isFollowing && !selectedPosition}
           onCentre={centreOnBoat}
           onZoomBy={zoomBy}
           onShowLayers={() => select({ kind: 'layers' })}
         />
+      </View>
+      <View style={[styles.overlay, { top: insets.top, left: insets.left, right: padding.right }]}>
         <StatusOverlay
           onEnableLocation={enableLocation}
           onShowCurrentRules={showCurrentRules}
@@ -90,7 +94,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>) {
         />
       </View>
       {selection && (
-        <MapSheet onClose={closeSheet}>
+        <MapSheet openHeight={sheetHeight} onClose={closeSheet}>
           <SelectionContent selection={selection} />
         </MapSheet>
       )}

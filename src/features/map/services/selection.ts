@@ -5,7 +5,7 @@ import type { MapFocus } from '../../../shared/navigation/routes';
 export type MarkerSelection = MapFocus | { kind: 'shoal'; id: string };
 
 /** What the map's sheet shows. */
-export type Selection = MarkerSelection | { kind: 'rules'; position: LatLon } | { kind: 'layers' };
+export type Selection = MarkerSelection | { kind: 'spot'; position: LatLon } | { kind: 'layers' };
 
 export function getMarkerId({ kind, id }: MarkerSelection): string {
   return `${kind}:${id}`;

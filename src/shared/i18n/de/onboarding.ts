@@ -14,7 +14,7 @@ export const onboarding: typeof english = {
     },
     privacy: {
       title: 'Privat bleiben',
-      description: 'Kein Konto, kein Tracking. Position und Punkte bleiben auf diesem Gerät.',
+      description: 'Kein Konto, kein Tracking. Deine Daten bleiben auf dem Gerät.',
     },
     continue: 'Weiter',
     skip: 'Ohne Standort nutzen',

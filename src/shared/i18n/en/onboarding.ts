@@ -9,7 +9,7 @@ export const onboarding = {
     anchor: { title: 'Sleep at anchor', description: 'An alarm wakes you when the anchor drags.' },
     privacy: {
       title: 'Stay private',
-      description: 'No account, no tracking. Your position and your points stay on this device.',
+      description: 'No account, no tracking. Your data stays on this device.',
     },
     continue: 'Continue',
     skip: 'Use without location',
