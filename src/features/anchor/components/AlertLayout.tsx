@@ -28,28 +28,47 @@ export function AlertLayout({ tone, icon, title, message, footer, children }: Al
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const isFlat = width > height && height < MIN_ICON_WINDOW_HEIGHT;
+  const isLandscapePhone = width > height && height < MIN_ICON_WINDOW_HEIGHT;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  const header = (
+    <View
+      style={[
+        styles.header,
+        isLandscapePhone && styles.landscapeHeader,
+        { backgroundColor: colors[tone] },
+      ]}
+    >
+      {height >= MIN_ICON_WINDOW_HEIGHT && <Icon name={icon} size={56} color="onAccent" />}
+      <AppText role="heading" variant="readoutLarge" color="onAccent" isCentered>
+        {title}
+      </AppText>
+      <AppText variant="heading" color="onAccent" isCentered maxFontSizeMultiplier={1.5}>
+        {message}
+      </AppText>
+    </View>
+  );
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <StatusBar style={isNight ? 'dark' : 'light'} />
       <View style={{ height: insets.top, backgroundColor: colors[tone] }} />
-      <View style={[styles.body, isFlat && styles.flatBody, isFlat && sideInsets]}>
+      {isLandscapePhone && header}
+      <View style={[styles.body, isLandscapePhone && [styles.landscapeBody, sideInsets]]}>
         <ScrollView bounces={false} style={styles.body} contentContainerStyle={styles.scroll}>
-          <View style={[styles.header, { backgroundColor: colors[tone] }]}>
-            {height >= MIN_ICON_WINDOW_HEIGHT && <Icon name={icon} size={56} color="onAccent" />}
-            <AppText role="heading" variant="readoutLarge" color="onAccent" isCentered>
-              {title}
-            </AppText>
-            <AppText variant="heading" color="onAccent" isCentered>
-              {message}
-            </AppText>
+          {!isLandscapePhone && header}
+          <View
+            style={[
+              contentStyles.container,
+              styles.details,
+              isLandscapePhone && styles.landscapeDetails,
+            ]}
+          >
+            {children}
           </View>
-          <View style={[contentStyles.container, styles.details]}>{children}</View>
         </ScrollView>
-        <View style={[styles.footer, isFlat && styles.flatFooter]}>{footer}</View>
+        <View style={[styles.footer, isLandscapePhone && styles.landscapeFooter]}>{footer}</View>
       </View>
     </View>
   );
@@ -58,7 +77,7 @@ export function AlertLayout({ tone, icon, title, message, footer, children }: Al
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  flatBody: { flexDirection: 'row' },
+  landscapeBody: { flexDirection: 'row' },
   scroll: { flexGrow: 1 },
   header: {
     alignItems: 'center',
@@ -66,7 +85,9 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  landscapeHeader: { gap: 0, paddingHorizontal: spacing.xxxl, paddingVertical: spacing.md },
   details: { justifyContent: 'center', paddingTop: spacing.md, paddingBottom: spacing.xs },
+  landscapeDetails: { paddingBottom: spacing.md },
   footer: {
     width: '100%',
     maxWidth: sizes.readableWidth,
@@ -75,5 +96,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  flatFooter: { width: '40%' },
+  // At the bottom, the buttons stay in position when Silence adds one above them.
+  landscapeFooter: { width: '40%', alignSelf: 'flex-end', paddingLeft: 0 },
 }));

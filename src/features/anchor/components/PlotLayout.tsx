@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../../shared/components/Card';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { sizes, spacing } from '../../../shared/design/tokens';
-import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
+import { useHasSideColumn } from '../hooks/useHasSideColumn';
 
 const HEADER_HEIGHT = 56;
 const MAX_PLOT_SIZE = 640;
@@ -19,23 +19,24 @@ interface PlotLayoutProps {
   children: ReactNode;
 }
 
-/** Puts the plot above the controls on a phone, and beside them in a wide window. */
+/** Puts the plot above the controls in an upright window, and beside them in a wide one. */
 export function PlotLayout({ renderPlot, footer, children }: PlotLayoutProps) {
-  const isWide = useIsWideLayout();
+  const hasSideColumn = useHasSideColumn();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right - 2 * spacing.lg;
   const height = window.height - insets.top - insets.bottom;
-  const plotSize = isWide
+  const freeHeight = height - STACKED_CONTROLS_HEIGHT * Math.max(1, window.fontScale);
+  const plotSize = hasSideColumn
     ? Math.min(width - sizes.sidePanelWidth, height - HEADER_HEIGHT - spacing.xxxl, MAX_PLOT_SIZE)
-    : Math.min(width, Math.max(MIN_STACKED_PLOT_SIZE, height - STACKED_CONTROLS_HEIGHT));
+    : Math.min(width, Math.max(MIN_STACKED_PLOT_SIZE, freeHeight), MAX_PLOT_SIZE);
 
   return (
     <View style={styles.columns}>
-      {isWide && <Card style={styles.plotColumn}>{renderPlot(plotSize)}</Card>}
-      <View style={isWide ? styles.sideColumn : styles.onlyColumn}>
+      {hasSideColumn && <Card style={styles.plotColumn}>{renderPlot(plotSize)}</Card>}
+      <View style={hasSideColumn ? styles.sideColumn : styles.onlyColumn}>
         <ScrollContent>
-          {!isWide && renderPlot(plotSize)}
+          {!hasSideColumn && renderPlot(plotSize)}
           {children}
         </ScrollContent>
         <View style={styles.footer}>{footer}</View>
@@ -56,5 +57,12 @@ const styles = StyleSheet.create({
   },
   sideColumn: { width: sizes.sidePanelWidth },
   onlyColumn: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
-import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
+import { useHasSideColumn } from '../hooks/useHasSideColumn';
 import { useReadiness } from '../hooks/useReadiness';
 import { ReadinessList } from './ReadinessList';
 
@@ -15,7 +15,7 @@ interface ReadinessSummaryProps {
 
 export function ReadinessSummary({ onOpen }: ReadinessSummaryProps) {
   const isTall = useWindowDimensions().height >= MIN_FULL_LIST_HEIGHT;
-  return useIsWideLayout() && isTall ? <ReadinessList /> : <SummaryRow onOpen={onOpen} />;
+  return useHasSideColumn() && isTall ? <ReadinessList /> : <SummaryRow onOpen={onOpen} />;
 }
 
 function SummaryRow({ onOpen }: ReadinessSummaryProps) {

@@ -72,7 +72,7 @@ export const anchor: typeof english = {
     noBackgroundAccess: {
       title: 'Standort immer erlauben',
       message:
-        'Die Wache läuft nicht. Sie muss deine Position auch bei ausgeschaltetem Bildschirm und geschlossener App verfolgen. Stelle den Standort deshalb auf «Immer» oder «Immer zulassen». Deine Position verlässt dieses Gerät nie.',
+        'Die Wache läuft nicht. Damit sie auch bei gesperrtem Handy wacht, stelle den Standort auf «Immer» oder «Immer zulassen». Deine Position verlässt dieses Gerät nie.',
       action: 'Standort erlauben',
     },
     noFix: {

@@ -68,7 +68,7 @@ export const anchor = {
     noBackgroundAccess: {
       title: 'Allow location all the time',
       message:
-        'The guard is not armed. It has to follow your position while the screen is off or the app is closed, so set location to “Always” or “Allow all the time”. Your position never leaves this device.',
+        'The guard is not armed. To watch with the screen off, it needs location set to “Always” or “Allow all the time”. Your position never leaves this device.',
       action: 'Allow location',
     },
     noFix: {
