@@ -10,6 +10,7 @@ import { toMps } from '../../src/shared/geo/units';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { OPEN_WATER } from '../fakes/fixes';
 import { createTestPack, createTestTiles, getPackFiles } from '../fakes/hostedContent';
+import { createDeparture, createTimetable } from '../fakes/timetable';
 import { pressButton, pressTab, renderApp } from './renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
@@ -20,6 +21,8 @@ jest.mock('expo-constants', () => ({
 
 const PACK = createTestPack();
 const DOWNLOAD_LABEL = 'Download (0.2 MB)';
+/** Replaces the shipped timetable, which may not cover the fake clock's date after an import. */
+const TIMETABLE = createTimetable([createDeparture()]);
 const OUTER_SHORE_ZONE = { lat: 47.2345, lon: 8.7745 };
 
 function createServicesWithPack() {
@@ -138,7 +141,7 @@ describe('acceptance check 8: with the pack, after a restart in airplane mode', 
     services.network.setOnline(false);
     services.gaugeSource.isFailing = true;
     services.clock.advance(60 * 60 * 1000);
-    await renderApp({ services });
+    await renderApp({ services, bundle: TIMETABLE });
   });
 
   it('loads Map with the tiles, Ports and Ship Stations', async () => {
@@ -164,7 +167,7 @@ describe('a fresh install that has never been online', () => {
     const services = { ...createFakeServices(), ProviderMap: () => null };
     services.network.setOnline(false);
     services.gaugeSource.isFailing = true;
-    return renderApp({ services, settings: { hasSeenAnchorChecklist: true } });
+    return renderApp({ services, settings: { hasSeenAnchorChecklist: true }, bundle: TIMETABLE });
   }
 
   it('draws the built-in chart with its zones', async () => {
@@ -257,6 +260,7 @@ describe('a full run on the production network adapters', () => {
         network: createNetworkMonitor(),
       },
       settings: { hasSeenAnchorChecklist: true },
+      bundle: TIMETABLE,
     });
 
     await sendFixes(7, { ...OUTER_SHORE_ZONE, speedMps: toMps(15) });
