@@ -10,6 +10,7 @@ import { ChartLabels } from './ChartLabels';
 import { createWaterPath } from './chartPaths';
 import { ChartShapes } from './ChartShapes';
 
+/** At most 8 below MAX_ZOOM: Android discards a transform whose determinant is under 1e-5. */
 const OVERVIEW_ZOOM = 10;
 
 /** The whole coverage box. It is also the fixed reference of both transforms below. */

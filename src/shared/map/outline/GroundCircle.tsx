@@ -32,6 +32,7 @@ export function GroundCircle({ camera, center, radiusM, color, variant }: Ground
 }
 
 const styles = StyleSheet.create({
-  circle: { position: 'absolute', borderRadius: MAX_DIAMETER / 2 },
-  fill: { flex: 1, borderRadius: MAX_DIAMETER / 2 },
+  // Without `overflow`, iOS paints the border into a full-size bitmap on every frame of a zoom.
+  circle: { position: 'absolute', borderRadius: MAX_DIAMETER / 2, overflow: 'hidden' },
+  fill: { flex: 1 },
 });
