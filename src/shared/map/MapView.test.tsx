@@ -64,6 +64,15 @@ describe('choice of the renderer', () => {
     expect(services.map.getProps().tileOverlay).toBe(TILE_OVERLAY);
   });
 
+  it('passes the tiles to a provider that has not loaded yet', () => {
+    const ProviderMap = jest.fn((_props: ProviderMapProps) => null);
+    const { services } = renderMapView({ tileOverlay: TILE_OVERLAY }, { ProviderMap });
+
+    act(() => services.network.setOnline(false));
+
+    expect(ProviderMap.mock.lastCall?.[0].tileOverlay).toBe(TILE_OVERLAY);
+  });
+
   it('switches to the outline when the user zooms beyond the tiles', () => {
     const { services } = renderMapView({ tileOverlay: TILE_OVERLAY });
     act(() => services.network.setOnline(false));

@@ -98,7 +98,8 @@ export function MapView({ ref, initialCamera, onCameraChange, ...props }: MapVie
           <ProviderMap
             {...rendererProps}
             ref={providerRef}
-            tileOverlay={renderer === 'tiles' ? tileOverlay : null}
+            // Also while hidden: after an offline launch the tiles are all that it can load.
+            tileOverlay={isOnline ? null : tileOverlay}
             onCameraChange={handleProviderRest}
             onLoaded={() => setIsProviderLoaded(true)}
           />
