@@ -1,16 +1,9 @@
 import { Circle } from 'react-native-maps';
-import { convertToRGBA } from 'react-native-reanimated';
 import { CIRCLE_STYLES } from '../../shared/map/circleStyles';
 import type { MapCircle } from '../../shared/map/mapTypes';
+import { applyOpacity } from './applyOpacity';
 import { toLatLng } from './latLng';
 import { OVERLAY_Z_INDICES } from './zIndices';
-
-function applyOpacity(color: string, opacity: number): string {
-  const channels = convertToRGBA(color)
-    .slice(0, 3)
-    .map((channel) => Math.round(channel * 255));
-  return `rgba(${channels.join(', ')}, ${opacity})`;
-}
 
 interface GoogleCircleProps extends MapCircle {
   variant: keyof typeof CIRCLE_STYLES;

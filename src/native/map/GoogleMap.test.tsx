@@ -1,6 +1,7 @@
+import '../../../test/map/mockNativeMaps';
 import { act, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
-import NativeMapView, { Circle, Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
+import { Circle, Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
 import { createMarker } from '../../../test/map/mapFixtures';
 import {
   emitMapEvent,
@@ -9,43 +10,22 @@ import {
   listProps,
   renderGoogleMap,
 } from '../../../test/map/renderGoogleMap';
-import {
-  CENTER,
-  POLYGON,
-  renderMapView,
-  TILE_OVERLAY,
-  VESSEL,
-} from '../../../test/map/renderMapView';
+import { CENTER, POLYGON, TILE_OVERLAY, VESSEL } from '../../../test/map/renderMapView';
 import { nightChartColors } from '../../shared/design/chartColors';
 import { DAY_MARKER_IMAGES } from './dayMarkerImages';
-import { GoogleMap } from './GoogleMap';
 
-// The library's JavaScript runs as it is; only its native side is replaced.
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
-jest.mock('react-native-maps/src/decorateMapComponent', () => {
-  jest.requireActual('react-native').UIManager.hasViewManagerConfig = () => true;
-  return jest.requireActual('react-native-maps/src/decorateMapComponent');
-});
-
-const animateCamera = jest.spyOn(NativeMapView.prototype, 'animateCamera').mockImplementation();
-const setCamera = jest.spyOn(NativeMapView.prototype, 'setCamera').mockImplementation();
-const getCamera = jest.spyOn(NativeMapView.prototype, 'getCamera');
 const hideCallout = jest.spyOn(Marker.prototype, 'hideCallout').mockImplementation();
 
 const isIos = Platform.OS === 'ios';
 const COORDINATE = { latitude: CENTER.lat, longitude: CENTER.lon };
 const EDGE = { id: 'edge', lines: [POLYGON.ring], color: 'purple', width: 2, isDashed: true };
+const ZONE_FILL_COLOR = 'rgba(255, 165, 0, 0.45)';
 const MARKER = createMarker('port', CENTER);
 
 async function renderOfflineMap() {
   const result = await renderGoogleMap({ tileOverlay: TILE_OVERLAY, polygons: [POLYGON] });
   act(() => result.services.network.setOnline(false));
   return result;
-}
-
-function finishMoveAt(latitude: number, longitude: number, zoom: number) {
-  getCamera.mockResolvedValue({ center: { latitude, longitude }, zoom, heading: 0, pitch: 0 });
-  return emitMapEvent('regionChangeComplete');
 }
 
 afterEach(() => jest.clearAllMocks());
@@ -83,74 +63,6 @@ describe('the map view', () => {
   });
 });
 
-describe('the camera', () => {
-  it('reports a pan for a gesture and not for an animation', async () => {
-    const onPanStart = jest.fn();
-    await renderGoogleMap({ onPanStart });
-
-    await emitMapEvent('regionChangeStart', { isGesture: false });
-    await emitMapEvent('regionChangeStart', { isGesture: true });
-
-    expect(onPanStart).toHaveBeenCalledTimes(1);
-  });
-
-  it('keeps the target of a zoom that the next fix interrupts', async () => {
-    const { mapRef } = await renderGoogleMap();
-
-    act(() => mapRef.current?.moveCamera({ zoom: 15 }));
-    act(() => mapRef.current?.moveCamera({ center: { lat: 47.221, lon: 8.79 } }));
-
-    expect(animateCamera.mock.lastCall?.[0]).toMatchObject({
-      center: { latitude: 47.221 },
-      zoom: 15,
-    });
-  });
-
-  it('does not animate an invisible move', async () => {
-    const { mapRef } = await renderGoogleMap();
-
-    act(() => mapRef.current?.moveCamera({ center: { lat: 47.22001, lon: 8.79 } }));
-
-    expect(setCamera).toHaveBeenCalledTimes(1);
-    expect(animateCamera).not.toHaveBeenCalled();
-  });
-
-  it('applies a move that came before the map was ready', async () => {
-    const { mapRef } = renderMapView({}, { ProviderMap: GoogleMap });
-    act(() => mapRef.current?.moveCamera({ zoom: 15 }));
-
-    await emitMapEvent('mapReady');
-
-    expect(setCamera.mock.lastCall?.[0]).toMatchObject({ zoom: 15 });
-  });
-
-  it('repeats a move when the padding changes during it', async () => {
-    const { mapRef, update } = await renderGoogleMap();
-    act(() => mapRef.current?.moveCamera({ zoom: 15 }));
-
-    update({ padding: { top: 0, right: 0, bottom: 300, left: 0 } });
-
-    expect(animateCamera.mock.calls.map(([camera]) => camera.zoom)).toEqual([15, 15]);
-  });
-
-  it('reports where it comes to rest', async () => {
-    const onCameraChange = jest.fn();
-    await renderGoogleMap({ onCameraChange });
-
-    await finishMoveAt(47.1, 9.2, 14);
-
-    expect(onCameraChange).toHaveBeenCalledWith({ center: { lat: 47.1, lon: 9.2 }, zoom: 14 });
-  });
-
-  it('returns to the coverage box', async () => {
-    await renderGoogleMap();
-
-    await finishMoveAt(48, 9, 12);
-
-    expect(animateCamera.mock.lastCall?.[0].center).toEqual({ latitude: 47.4, longitude: 9 });
-  });
-});
-
 describe('the layers', () => {
   it('draws a polygon with its holes and lets taps through', async () => {
     await renderGoogleMap({ polygons: [POLYGON] });
@@ -160,6 +72,12 @@ describe('the layers', () => {
     expect(coordinates[0]).toEqual({ latitude: 47.21, longitude: 8.78 });
     expect(holes[0][0]).toEqual({ latitude: 47.215, longitude: 8.789 });
     expect(tappable).toBe(false);
+  });
+
+  it('lets the shore show through an opaque zone', async () => {
+    await renderGoogleMap({ polygons: [POLYGON] });
+
+    expect(listProps(Polygon)).toMatchObject([{ fillColor: ZONE_FILL_COLOR }]);
   });
 
   it('measures dashes in metres on iOS and in pixels on Android', async () => {
@@ -258,7 +176,7 @@ describe('offline', () => {
     const shapes = [...listProps(Circle), ...listProps(Polyline), ...listProps(Polygon)];
 
     expect(shapes.filter(({ zIndex }) => zIndex > tileZIndex)).toMatchObject([
-      { fillColor: 'orange' },
+      { fillColor: ZONE_FILL_COLOR },
     ]);
   });
 

@@ -1,8 +1,12 @@
 import { Fragment, memo } from 'react';
 import { Polygon } from 'react-native-maps';
 import type { MapPolygon } from '../../shared/map/mapTypes';
+import { applyOpacity } from './applyOpacity';
 import { toLatLngPath } from './latLng';
 import { OVERLAY_Z_INDICES } from './zIndices';
+
+/** Here the zones lie above the shore, its harbours and its names, which must show through. */
+const FILL_OPACITY = 0.45;
 
 interface GooglePolygonsProps {
   polygons: readonly MapPolygon[];
@@ -18,7 +22,7 @@ export const GooglePolygons = memo(function GooglePolygons({ polygons }: GoogleP
           key={id}
           coordinates={toLatLngPath(ring)}
           holes={holes.map(toLatLngPath)}
-          fillColor={fillColor}
+          fillColor={applyOpacity(fillColor, FILL_OPACITY)}
           strokeColor="transparent"
           strokeWidth={0}
           zIndex={OVERLAY_Z_INDICES.firstPolygon + index}
