@@ -34,8 +34,7 @@ function writeImage(name: string, size: number, draw: (context: SKRSContext2D) =
 }
 
 function writeTheme(themeName: string, colors: Colors, chartColors: ChartColors) {
-  function writeDisc(name: string, options: Omit<Disc, 'borderColor'>) {
-    const disc = { ...options, borderColor: colors.surface };
+  function writeDisc(name: string, disc: Disc) {
     const size = disc.diameter + 2 * DISC_MARGIN;
     writeImage(`${themeName}/${name}`, size, (context) => drawDisc(context, disc));
   }
@@ -44,19 +43,25 @@ function writeTheme(themeName: string, colors: Colors, chartColors: ChartColors)
     const marker = {
       color: colors[tone],
       borderWidth: MARKER_BORDER_WIDTH,
+      borderColor: colors.surface,
       icon: { name: icon, color: colors.onAccent },
     };
     writeDisc(kind, { ...marker, diameter: MARKER_SIZES.normal });
     writeDisc(`${kind}Selected`, { ...marker, diameter: MARKER_SIZES.selected });
   }
 
-  const dot = { diameter: MARKER_SIZES.vessel, borderWidth: VESSEL_BORDER_WIDTH };
+  const dot = {
+    diameter: MARKER_SIZES.vessel,
+    borderWidth: VESSEL_BORDER_WIDTH,
+    borderColor: chartColors.vesselBorder,
+  };
   writeDisc('vessel', { ...dot, color: chartColors.vessel });
   writeDisc('staleVessel', { ...dot, color: chartColors.staleVessel });
   writeDisc('anchor', {
     diameter: MARKER_SIZES.anchor,
     color: colors.surface,
     borderWidth: 0,
+    borderColor: colors.surface,
     icon: { name: 'anchor', color: colors.text },
   });
   writeImage(`${themeName}/headingCone`, HEADING_CONE.length, (context) =>

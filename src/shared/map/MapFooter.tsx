@@ -64,7 +64,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: 6,
     borderRadius: radii.sm,
     backgroundColor: colors.background,
-    opacity: 0.9,
   },
   scale: { flexDirection: 'row-reverse', alignItems: 'center', gap: 6 },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },

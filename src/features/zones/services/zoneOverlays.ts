@@ -52,14 +52,14 @@ function createSpeedLayer(zones: Zone[], banZones: Zone[], colors: ChartColors):
   };
 }
 
-function createSportLayer(zones: Zone[], colors: ChartColors): ZoneOverlays {
+function createSportLayer(zones: Zone[], colors: ChartColors, hasProfile: boolean): ZoneOverlays {
   return {
     polygons: zones.map((zone) => createFill('sportBan', zone, colors.sportBanFill)),
     polylines: [
       {
         id: 'sportBan:edges',
         lines: zones.filter(hasOwnEdge).flatMap(getClosedRings),
-        color: colors.sportBanEdge,
+        color: hasProfile ? colors.sportBanEdge : colors.sportBanFaintEdge,
         width: LINE_WIDTHS.sportEdge,
         isDashed: true,
       },
@@ -88,9 +88,11 @@ export function createZoneOverlays(
   zones: readonly Zone[],
   { hiddenLayers, sport, date, colors }: OverlayOptions,
 ): ZoneOverlays {
+  const hasProfile = sport !== 'none';
+
   function selectZones(layer: Zone['type']): Zone[] {
     if (hiddenLayers.includes(layer)) return [];
-    const isProfileLayer = layer === 'sportBan' && sport !== 'none';
+    const isProfileLayer = layer === 'sportBan' && hasProfile;
     return zones
       .filter((zone) => (isProfileLayer ? isSportBanned(zone, sport) : zone.type === layer))
       .filter((zone) => isZoneActive(zone, date));
@@ -98,10 +100,10 @@ export function createZoneOverlays(
 
   const banZones = selectZones('sportBan');
   const speed = createSpeedLayer(selectZones('speedShore'), banZones, colors);
-  const sportBan = createSportLayer(banZones, colors);
+  const sportBan = createSportLayer(banZones, colors, hasProfile);
   const exclusion = createExclusionLayer(selectZones('exclusion'), colors);
   // Where orange and purple overlap, a rider sees the ban and everyone else the speed limit.
-  const fillOrder = sport === 'none' ? [sportBan, speed, exclusion] : [speed, sportBan, exclusion];
+  const fillOrder = hasProfile ? [speed, sportBan, exclusion] : [sportBan, speed, exclusion];
   return {
     polygons: fillOrder.flatMap(({ polygons }) => polygons),
     polylines: [speed, sportBan, exclusion]

@@ -4,7 +4,7 @@ export const MARKER_SIZES = {
   normal: 30,
   selected: 44,
   anchor: 26,
-  vessel: 22,
+  vessel: 24,
 } as const;
 
 /** Below this zoom a lake is hardly wider than two normal markers. */
@@ -16,7 +16,7 @@ export const VESSEL_BORDER_WIDTH = 3;
 /** The symbol's share of a marker's diameter. */
 export const MARKER_ICON_RATIO = 0.58;
 
-export const HEADING_CONE = { length: 72, halfAngleDeg: 24, opacity: 0.7 } as const;
+export const HEADING_CONE = { length: 72, halfAngleDeg: 24, opacity: 0.6 } as const;
 
 /** Returns the diameter of a marker on the outline chart. */
 export function getMarkerSize(isSelected: boolean, zoom: number): number {

@@ -1,14 +1,13 @@
 import { memo } from 'react';
-import { G, Text } from 'react-native-svg';
 import { useTheme } from '../../design/theme';
 import type { Viewport } from '../camera/viewport';
 import type { MapMarker } from '../mapTypes';
+import { MARKER_STYLES } from '../markerStyles';
 import type { Shoreline } from '../shorelineSchema';
-import { getMarkerRectangle, LABEL_FONTS, layoutLabels } from './layoutLabels';
-
-const HALO_WIDTH = 3;
-/** Half of Inter's cap height, in em: the distance from a label's centre to its baseline. */
-const BASELINE_SHIFT_EM = 0.36;
+import { HaloText } from './HaloText';
+import { LABEL_FONTS, layoutLabels } from './layoutLabels';
+import { layoutMarkerNames, MARKER_NAME_FONT } from './layoutMarkerNames';
+import { getMarkerRectangle } from './rectangles';
 
 interface ChartLabelsProps {
   shoreline: Shoreline;
@@ -23,33 +22,35 @@ export const ChartLabels = memo(function ChartLabels({
   selectedMarkerId,
   viewport,
 }: ChartLabelsProps) {
-  const { chartColors } = useTheme();
+  const { colors, chartColors } = useTheme();
   const obstacles = markers.map((marker) => getMarkerRectangle(marker, viewport, selectedMarkerId));
+  const labels = layoutLabels(shoreline, viewport, obstacles);
+  const names = layoutMarkerNames(markers, selectedMarkerId, viewport, [...obstacles, ...labels]);
 
-  return layoutLabels(shoreline, viewport, obstacles).map(({ label, x, y }) => {
-    const font = LABEL_FONTS[label.kind];
-    const textProps = { ...font, x, y: y + font.fontSize * BASELINE_SHIFT_EM };
-    const isWater = label.kind === 'water';
-    return (
-      <G key={`${label.name} ${label.lat} ${label.lon}`}>
-        <Text
-          {...textProps}
-          textAnchor="middle"
-          fill="none"
-          stroke={isWater ? chartColors.water : chartColors.land}
-          strokeWidth={HALO_WIDTH}
-          strokeLinejoin="round"
-        >
-          {label.name}
-        </Text>
-        <Text
-          {...textProps}
-          textAnchor="middle"
-          fill={isWater ? chartColors.waterLabel : chartColors.placeLabel}
-        >
-          {label.name}
-        </Text>
-      </G>
-    );
-  });
+  return (
+    <>
+      {labels.map(({ label, x, y }) => (
+        <HaloText
+          key={`${label.name} ${label.lat} ${label.lon}`}
+          text={label.name}
+          x={x}
+          y={y}
+          font={LABEL_FONTS[label.kind]}
+          color={label.kind === 'water' ? chartColors.waterLabel : chartColors.placeLabel}
+          haloColor={label.kind === 'water' ? chartColors.water : chartColors.land}
+        />
+      ))}
+      {names.map(({ marker, text, x, y }) => (
+        <HaloText
+          key={marker.id}
+          text={text}
+          x={x}
+          y={y}
+          font={MARKER_NAME_FONT}
+          color={colors[MARKER_STYLES[marker.kind].tone]}
+          haloColor={colors.background}
+        />
+      ))}
+    </>
+  );
 });

@@ -8,7 +8,9 @@ import type { Shoreline } from '../shorelineSchema';
 import { createBasePaths, createPolygonPaths, createPolylinePaths } from './chartPaths';
 
 const GRATICULE_OPACITY = 0.14;
-const OUTSIDE_COVERAGE_OPACITY = 0.16;
+const OUTSIDE_COVERAGE_OPACITY = 0.55;
+/** Two strokes make a soft shadow; an SVG filter would need a second bitmap on Android. */
+const SHORE_SHADOW_WIDTHS = [14, 7];
 const WIDENED_CANAL_WIDTH = 1.6;
 /** Below this zoom the zones' edges get thinner, since the zones are only a few points wide. */
 const FULL_LINE_WIDTH_ZOOM = 13;
@@ -28,7 +30,7 @@ export const ChartShapes = memo(function ChartShapes({
   polylines,
   viewport,
 }: ChartShapesProps) {
-  const { chartColors } = useTheme();
+  const { colors, chartColors } = useTheme();
   const basePaths = useMemo(() => createBasePaths(shoreline, viewport), [shoreline, viewport]);
   const lineScale = Math.max(
     MIN_LINE_SCALE,
@@ -61,13 +63,22 @@ export const ChartShapes = memo(function ChartShapes({
         strokeWidth={LINE_STYLES.ferryLane.width}
         strokeDasharray={LINE_STYLES.ferryLane.dashPattern}
       />
+      {SHORE_SHADOW_WIDTHS.map((width) => (
+        <Path
+          key={width}
+          d={basePaths.water}
+          stroke={chartColors.shoreShadow}
+          strokeWidth={width * lineScale}
+        />
+      ))}
       <Path d={basePaths.land} fill={chartColors.land} fillRule="evenodd" />
       <Path
         d={basePaths.outsideCoverage}
-        fill={chartColors.cantonBorder}
+        fill={colors.background}
         fillOpacity={OUTSIDE_COVERAGE_OPACITY}
         fillRule="evenodd"
       />
+      <Path d={basePaths.coverage} stroke={chartColors.cantonBorder} />
       <Path
         d={basePaths.cantonBorders}
         stroke={chartColors.cantonBorder}

@@ -1,10 +1,10 @@
 import { memo, useId, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { scheduleOnUI } from 'react-native-worklets';
-import { createStyleHook, useTheme } from '../../design/theme';
+import { useTheme } from '../../design/theme';
 import { radii, shadows } from '../../design/tokens';
 import { projectPosition } from '../camera/mercator';
 import { selectTransition } from '../camera/transition';
@@ -50,7 +50,6 @@ interface OutlineVesselProps {
 export function OutlineVessel({ camera, vessel }: OutlineVesselProps) {
   const { t } = useTranslation();
   const { chartColors } = useTheme();
-  const styles = useStyles();
   const { zoom } = camera;
   const { x, y } = projectPosition(vessel.position);
   const animatedX = useSharedValue(x);
@@ -86,20 +85,19 @@ export function OutlineVessel({ camera, vessel }: OutlineVesselProps) {
         accessible
         role="img"
         aria-label={t(vessel.isStale ? 'chart.staleVessel' : 'chart.vessel')}
-        style={[styles.dot, { backgroundColor: color }]}
+        style={[styles.dot, { backgroundColor: color, borderColor: chartColors.vesselBorder }]}
       />
     </ProjectedView>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   cone: { position: 'absolute', inset: 0, alignItems: 'center' },
   dot: {
     width: MARKER_SIZES.vessel,
     height: MARKER_SIZES.vessel,
     borderRadius: radii.full,
     borderWidth: VESSEL_BORDER_WIDTH,
-    borderColor: colors.surface,
     boxShadow: shadows.floating,
   },
-}));
+});

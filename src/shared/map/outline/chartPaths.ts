@@ -31,10 +31,12 @@ export function createWaterPath(waters: Shoreline['waters'], viewport: Viewport)
 export function createBasePaths(shoreline: Shoreline, viewport: Viewport) {
   const water = createWaterPath(shoreline.waters, viewport);
   const canals = shoreline.waters.filter(({ lake }) => lake === 'linth');
+  const coverage = createRingPath([COVERAGE_RING], viewport);
   return {
     water,
     land: invertPath(water, viewport),
-    outsideCoverage: invertPath(createRingPath([COVERAGE_RING], viewport), viewport),
+    coverage,
+    outsideCoverage: invertPath(coverage, viewport),
     widenedCanal: viewport.zoom < CANAL_TRUE_WIDTH_ZOOM ? createWaterPath(canals, viewport) : '',
     graticule: createLinePath(createGraticule(viewport), viewport),
     cantonBorders: createLinePath(shoreline.cantonBorders, viewport),

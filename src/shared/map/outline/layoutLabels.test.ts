@@ -6,7 +6,8 @@ import {
 } from '../../../../test/map/mapFixtures';
 import { shippedContent } from '../../../shippedContent';
 import type { LonLat } from '../../geo/coordinates';
-import { areOverlapping, getMarkerRectangle, layoutLabels } from './layoutLabels';
+import { layoutLabels } from './layoutLabels';
+import { areOverlapping, getMarkerRectangle } from './rectangles';
 
 const { shoreline, bundle } = shippedContent;
 const TOWN = { name: 'Town', kind: 'town', lat: 47.22, lon: 8.79, minZoom: 12 } as const;

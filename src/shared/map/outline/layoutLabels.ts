@@ -1,12 +1,11 @@
 import { polygonContains } from 'd3-polygon';
 import { fontFamilies } from '../../design/tokens';
-import { toLonLat, type LatLon } from '../../geo/coordinates';
-import { projectPosition, unprojectPoint } from '../camera/mercator';
+import { toLonLat } from '../../geo/coordinates';
+import { unprojectPoint } from '../camera/mercator';
 import type { Viewport } from '../camera/viewport';
-import { toScreenOffset, toWorldPoint, type ScreenOffset } from '../camera/worldCamera';
-import type { MapMarker } from '../mapTypes';
-import { getMarkerSize } from '../markers/markerSizes';
+import { toWorldPoint, type ScreenOffset } from '../camera/worldCamera';
 import type { Shoreline } from '../shorelineSchema';
+import { areOverlapping, getTextRectangle, isFree, listShifts, type Rectangle } from './rectangles';
 
 type Label = Shoreline['labels'][number];
 
@@ -17,69 +16,11 @@ export const LABEL_FONTS = {
   island: { fontFamily: fontFamilies.italic, fontSize: 12, letterSpacing: 0 },
 } as const;
 
-/** A generous mean advance of Inter's glyphs, in em. SVG text cannot be measured in advance. */
-const GLYPH_WIDTH_EM = 0.6;
-const LABEL_PADDING = 4;
 /** The furthest that a label moves to avoid an obstacle, in points. 36 clears any marker. */
 const MAX_SHIFTS = { water: 64, town: 36, village: 36, island: 36 };
-/** Keeps a shifted label from touching its obstacle through rounding. */
-const SHIFT_GAP = 0.5;
 
-/** A rectangle by its centre, in the points of the viewport. */
-export interface Rectangle extends ScreenOffset {
-  width: number;
-  height: number;
-}
-
-export interface PositionedLabel extends Rectangle {
+interface PositionedLabel extends Rectangle {
   label: Label;
-}
-
-function toViewportPoint(position: LatLon, viewport: Viewport): ScreenOffset {
-  const { x, y } = toScreenOffset(viewport, projectPosition(position));
-  return { x: x + viewport.width / 2, y: y + viewport.height / 2 };
-}
-
-export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
-  return (
-    Math.abs(first.x - second.x) * 2 < first.width + second.width &&
-    Math.abs(first.y - second.y) * 2 < first.height + second.height
-  );
-}
-
-function isFree(rectangle: Rectangle, occupied: Rectangle[]): boolean {
-  return !occupied.some((other) => areOverlapping(rectangle, other));
-}
-
-export function getMarkerRectangle(
-  marker: MapMarker,
-  viewport: Viewport,
-  selectedMarkerId: string | null,
-): Rectangle {
-  const size = getMarkerSize(marker.id === selectedMarkerId, viewport.zoom);
-  return { ...toViewportPoint(marker.position, viewport), width: size, height: size };
-}
-
-function getLabelRectangle(label: Label, viewport: Viewport): Rectangle {
-  const { fontSize, letterSpacing } = LABEL_FONTS[label.kind];
-  const textWidth = label.name.length * (fontSize * GLYPH_WIDTH_EM + letterSpacing);
-  return {
-    ...toViewportPoint(label, viewport),
-    width: textWidth + 2 * LABEL_PADDING,
-    height: fontSize + 2 * LABEL_PADDING,
-  };
-}
-
-/** Returns `rectangle` moved to each of the four sides of `obstacle`. */
-function listShifts(rectangle: Rectangle, obstacle: Rectangle): Rectangle[] {
-  const distanceX = (rectangle.width + obstacle.width) / 2 + SHIFT_GAP;
-  const distanceY = (rectangle.height + obstacle.height) / 2 + SHIFT_GAP;
-  return [
-    { ...rectangle, y: obstacle.y + distanceY },
-    { ...rectangle, y: obstacle.y - distanceY },
-    { ...rectangle, x: obstacle.x + distanceX },
-    { ...rectangle, x: obstacle.x - distanceX },
-  ];
 }
 
 /** Returns the shifts of `rectangle` that overlap nothing in `occupied`, nearest first. */
@@ -132,7 +73,7 @@ export function layoutLabels(
   const occupied = [...obstacles];
   const positionedLabels: PositionedLabel[] = [];
   for (const label of labels.filter(({ minZoom }) => minZoom <= viewport.zoom)) {
-    const origin = getLabelRectangle(label, viewport);
+    const origin = getTextRectangle(label.name, LABEL_FONTS[label.kind], label, viewport);
     if (!areOverlapping(origin, bounds)) continue;
     const rectangle = isFree(origin, occupied)
       ? origin
