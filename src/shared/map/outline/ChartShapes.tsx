@@ -66,7 +66,7 @@ export const ChartShapes = memo(function ChartShapes({
       {SHORE_SHADOW_WIDTHS.map((width) => (
         <Path
           key={width}
-          d={basePaths.water}
+          d={basePaths.lakes}
           stroke={chartColors.shoreShadow}
           strokeWidth={width * lineScale}
         />

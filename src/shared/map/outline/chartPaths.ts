@@ -6,8 +6,8 @@ import type { Shoreline } from '../shorelineSchema';
 import { createGraticule } from './graticule';
 import { createLinePath, createRingPath } from './svgPath';
 
-/** Below this zoom the canal is narrower than the strokes of its two banks. */
-const CANAL_TRUE_WIDTH_ZOOM = 13.5;
+/** Below this zoom the canal at its true width would look like a road. */
+const CANAL_TRUE_WIDTH_ZOOM = 14.5;
 
 const COVERAGE_RING: LonLat[] = [
   [COVERAGE_BOX.minLon, COVERAGE_BOX.minLat],
@@ -29,15 +29,21 @@ export function createWaterPath(waters: Shoreline['waters'], viewport: Viewport)
 }
 
 export function createBasePaths(shoreline: Shoreline, viewport: Viewport) {
-  const water = createWaterPath(shoreline.waters, viewport);
-  const canals = shoreline.waters.filter(({ lake }) => lake === 'linth');
+  const isCanal = ({ lake }: Shoreline['waters'][number]) => lake === 'linth';
+  const canal = createWaterPath(shoreline.waters.filter(isCanal), viewport);
+  const lakes = createWaterPath(
+    shoreline.waters.filter((water) => !isCanal(water)),
+    viewport,
+  );
+  const water = lakes + canal;
   const coverage = createRingPath([COVERAGE_RING], viewport);
   return {
     water,
+    lakes,
     land: invertPath(water, viewport),
     coverage,
     outsideCoverage: invertPath(coverage, viewport),
-    widenedCanal: viewport.zoom < CANAL_TRUE_WIDTH_ZOOM ? createWaterPath(canals, viewport) : '',
+    widenedCanal: viewport.zoom < CANAL_TRUE_WIDTH_ZOOM ? canal : '',
     graticule: createLinePath(createGraticule(viewport), viewport),
     cantonBorders: createLinePath(shoreline.cantonBorders, viewport),
     ferryLanes: createLinePath(shoreline.ferryLanes, viewport),
