@@ -40,14 +40,14 @@ export const ChartShapes = memo(function ChartShapes({
   return (
     <G fill="none" strokeLinejoin="round">
       <Rect width={viewport.width} height={viewport.height} fill={chartColors.water} />
+      {createPolygonPaths(polygons, viewport).map(({ polygon, path }) => (
+        <Path key={polygon.id} d={path} fill={polygon.fillColor} fillRule="evenodd" />
+      ))}
       <Path
         d={basePaths.graticule}
         stroke={chartColors.waterLabel}
         strokeOpacity={GRATICULE_OPACITY}
       />
-      {createPolygonPaths(polygons, viewport).map(({ polygon, path }) => (
-        <Path key={polygon.id} d={path} fill={polygon.fillColor} fillRule="evenodd" />
-      ))}
       {createPolylinePaths(polylines, viewport).map(({ polyline, path }) => (
         <Path
           key={polyline.id}
