@@ -39,8 +39,15 @@ export function createStores(services: Services, shippedContent: Content) {
 
 export type Stores = ReturnType<typeof createStores>;
 
-/** Starts the work of an app that is on screen. Each store handles its own failures. */
+const startedStores = new WeakSet<Stores>();
+
+/**
+ * Starts the work of an app that is on screen. Each store handles its own failures. A second call
+ * does nothing: Android mounts the app again in the same process when it recreates the activity.
+ */
 export async function startStores(stores: Stores): Promise<void> {
+  if (startedStores.has(stores)) return;
+  startedStores.add(stores);
   const { settings, position, zones, anchor, points, gauges, offline } = stores;
   await settings.getState().load();
   await Promise.all(

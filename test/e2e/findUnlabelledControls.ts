@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 /** Returns the HTML of each visible control that lacks a role or a name for screen readers. */
 export function findUnlabelledControls(page: Page): Promise<string[]> {
   return page.evaluate(() =>
-    [...document.querySelectorAll('#root :is([tabindex="0"], button, a, input, textarea)')]
+    [...document.querySelectorAll('body :is([tabindex="0"], button, a, input, textarea)')]
       .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
       .filter((element) => {
         const hasRole = element.hasAttribute('role') || element.tagName !== 'DIV';

@@ -17,7 +17,7 @@ export function emulateFontScale(page: Page, fontScale: number) {
       return Infinity;
     }
 
-    const texts = [...document.querySelectorAll('#root [dir]:not([data-scaled])')]
+    const texts = [...document.querySelectorAll('body [dir]:not([data-scaled])')]
       .filter((element) => /css-text/.test(element.className))
       .flatMap((element) => [element, ...element.querySelectorAll('span:not([data-scaled])')])
       .map((element) => {

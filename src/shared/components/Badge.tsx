@@ -17,7 +17,13 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
       {icon && <Icon name={icon} size={16} color={tone} />}
-      <AppText variant="label" color={tone} isTabular style={styles.label}>
+      <AppText
+        variant="label"
+        color={tone}
+        isTabular
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
