@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../../shared/collections/splitIntoBatches';
 import type { KeyValueStore } from '../../../shared/services/deviceServices';
 import {
   parseRecord,
@@ -7,7 +8,6 @@ import {
   type RecordFormat,
 } from '../../../shared/storage/storedRecord';
 import { pointSchema, type UserPoint } from './pointSchema';
-import { splitIntoBatches } from './splitIntoBatches';
 
 /** One key per point: Android cannot read a row over 2 MB, and damage stays with one point. */
 const KEY_PREFIX = 'point:';

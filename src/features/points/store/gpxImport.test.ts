@@ -70,6 +70,7 @@ describe('files of other programs', () => {
     ['CDATA', '<desc>\n<![CDATA[<b>&amp;</b></wpt>]]>\n</desc>', { note: '<b>&amp;</b></wpt>' }],
     ['character references', '<name>B&#228;ch &#x1F30A;</name>', { name: 'Bäch 🌊' }],
     ['a name like a number', '<name>1e3</name>', { name: '1e3' }],
+    ['a name with an attribute', '<name xml:lang="de">Bucht</name>', { name: 'Bucht' }],
     ['a missing name', '', { name: '47.20000° N, 8.70000° E' }],
     ['two different notes', '<cmt>Comment</cmt><desc>Text</desc>', { note: 'Text\nComment' }],
     ['a ban on anchoring', '<sym>Anchor Prohibited</sym>', { category: 'other' }],
@@ -166,6 +167,8 @@ describe('refusals', () => {
     ['notUtf8', 'UTF-16', Buffer.from(`\ufeff${gpx}`, 'utf16le')],
     ['damaged', 'a cut inside a waypoint', gpx.slice(0, -15)],
     ['damaged', 'a cut between two waypoints', gpx.slice(0, -6)],
+    ['damaged', 'a missing end tag', createGpx('<wpt lat="47.2" lon="8.7">', createWaypoint(''))],
+    ['noWaypoints', 'a commented-out waypoint', createGpx(`<!-- ${createWaypoint('')} -->`)],
     ['noWaypoints', 'a track', createGpx('<trk><trkseg><trkpt lat="47" lon="9"/></trkseg></trk>')],
     ['tooManyWaypoints', '10,001 waypoints', createGpxOfSize(10_001)],
   ])('answers %s for %s, and stores nothing', async (refusal, _description, content) => {

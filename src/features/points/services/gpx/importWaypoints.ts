@@ -1,8 +1,8 @@
+import { splitIntoBatches } from '../../../../shared/collections/splitIntoBatches';
 import type { Services } from '../../../../shared/services/services';
 import { MAX_NAME_LENGTH, type UserPoint } from '../pointSchema';
 import { readPoints, writePoints, type StoredPoints } from '../pointStorage';
 import { truncateCodePoints } from '../pointText';
-import { splitIntoBatches } from '../splitIntoBatches';
 import { createImportPlanner } from './createImportPlanner';
 import type { ImportReport, Remark } from './importReport';
 import { parseWaypoint } from './parseWaypoint';
@@ -39,12 +39,12 @@ export async function importWaypoints(
   let newPointCount = 0;
   let waypointNumber = 0;
 
-  for (const batch of splitIntoBatches(outline.waypoints)) {
+  for (const batch of splitIntoBatches(outline.waypointXmls)) {
     await services.yieldToEventLoop();
     const newPoints: UserPoint[] = [];
-    for (const rawWaypoint of batch) {
+    for (const waypointXml of batch) {
       waypointNumber++;
-      const waypoint = parseWaypoint(rawWaypoint);
+      const waypoint = parseWaypoint(waypointXml);
       const name = truncateCodePoints(waypoint?.name ?? '', MAX_NAME_LENGTH);
       const { point, remarkKinds } = planWaypoint(waypoint);
       if (point) newPoints.push(point);
@@ -52,7 +52,7 @@ export async function importWaypoints(
     }
     newPointCount += newPoints.length;
     addedPoints.push(...(await storeBatch(services, newPoints)));
-    onProgress(waypointNumber / outline.waypoints.length);
+    onProgress(waypointNumber / outline.waypointXmls.length);
   }
 
   const report = {

@@ -5,7 +5,6 @@ import type { LatLon } from '../../../../shared/geo/coordinates';
 import { MAX_NOTE_LENGTH, type PointCategory } from '../pointSchema';
 import { replaceNonXmlCharacters } from '../pointText';
 import { findCategory } from './gpxSymbols';
-import type { RawWaypoint } from './readGpxOutline';
 
 /** What a `wpt` element says, before the limits of a point apply. Null stands for absent. */
 export interface Waypoint {
@@ -24,6 +23,7 @@ const LATEST_TIME_MS = Date.UTC(3000, 0, 1);
 
 const parser = new XMLParser({
   removeNSPrefix: true,
+  ignoreAttributes: (name) => name !== 'lat' && name !== 'lon',
   // Text stays text: "007" is a name, and a note keeps its spaces.
   parseTagValue: false,
   trimValues: false,
@@ -36,6 +36,8 @@ const textSchema = z.string().default('');
 const isoTimeSchema = z.string().datetime({ offset: true });
 const waypointSchema = z.object({
   wpt: z.object({
+    '@_lat': textSchema,
+    '@_lon': textSchema,
     name: textSchema,
     cmt: textSchema,
     desc: textSchema,
@@ -49,7 +51,7 @@ const waypointSchema = z.object({
   }),
 });
 
-function parsePosition({ lat, lon }: RawWaypoint): LatLon | null {
+function parsePosition(lat: string, lon: string): LatLon | null {
   if (!DECIMAL_NUMBER.test(lat) || !DECIMAL_NUMBER.test(lon)) return null;
   return { lat: Number(lat.replace(',', '.')), lon: Number(lon.replace(',', '.')) };
 }
@@ -71,17 +73,12 @@ function mergeNotes(description: string, comment: string): string {
   return `${description}\n${comment}`;
 }
 
-function parseContent(innerXml: string) {
-  // The extra child makes the parser return an object for a waypoint without children too.
-  // `true` checks well-formedness: the parser alone would misread a bare "<" without an error.
-  const document: unknown = parser.parse(`<wpt>${innerXml}<end/></wpt>`, true);
-  return waypointSchema.parse(document).wpt;
-}
-
 /** Returns null when the element is not well-formed XML or holds markup where GPX has text. */
-export function parseWaypoint(raw: RawWaypoint): Waypoint | null {
+export function parseWaypoint(waypointXml: string): Waypoint | null {
   try {
-    const { name, cmt, desc, sym, type, time, extensions } = parseContent(raw.innerXml);
+    // `true` checks well-formedness: the parser alone would misread a bare "<" without an error.
+    const { wpt } = waypointSchema.parse(parser.parse(waypointXml, true));
+    const { name, cmt, desc, sym, type, time, extensions } = wpt;
     // Other programs indent their text; the white space in a note of ours is the user's.
     const note = extensions ? mergeNotes(desc, cmt) : mergeNotes(desc.trim(), cmt.trim());
     return {
@@ -89,7 +86,7 @@ export function parseWaypoint(raw: RawWaypoint): Waypoint | null {
       name: replaceNonXmlCharacters(name).trim(),
       note: replaceNonXmlCharacters(note),
       category: findCategory(type.trim(), sym.trim()),
-      position: parsePosition(raw),
+      position: parsePosition(wpt['@_lat'].trim(), wpt['@_lon'].trim()),
       createdAt: parseTime(time),
       updatedAt: extensions && parseTime(extensions.updatedAt),
     };

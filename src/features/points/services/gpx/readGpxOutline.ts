@@ -1,5 +1,3 @@
-import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod/v3';
 import type { PickedFile } from '../../../../shared/services/pointServices';
 import { MAX_FILE_SIZE_BYTES, MAX_WAYPOINT_COUNT } from './gpxLimits';
 
@@ -16,52 +14,25 @@ export class RefusedFileError extends Error {
   }
 }
 
-/** A `wpt` element whose content has not been parsed yet. */
-export interface RawWaypoint {
-  lat: string;
-  lon: string;
-  innerXml: string;
-}
-
 export interface GpxOutline {
-  waypoints: RawWaypoint[];
+  /** The text of each `wpt` element, not parsed yet. */
+  waypointXmls: string[];
   routeAndTrackCount: number;
 }
 
-const DECODE_CHUNK_SIZE_BYTES = 128 * 1024;
+/** The phone's TextDecoder is written in JavaScript. */
+const DECODE_CHUNK_SIZE_BYTES = 64 * 1024;
+const MATCHES_PER_STEP = 2000;
+
 const GPX_START_TAG = /<(\w+:)?gpx[\s/>]/;
 const GPX_END_TAG = /<\/(\w+:)?gpx\s*>/;
-const LIST_ELEMENTS = ['wpt', 'rte', 'trk'];
 
-// The parser cannot pause, so this pass only finds the elements. Their content is parsed in batches.
-const outlineParser = new XMLParser({
-  stopNodes: LIST_ELEMENTS.map((name) => `gpx.${name}`),
-  isArray: (name) => LIST_ELEMENTS.includes(name),
-  alwaysCreateTextNode: true,
-  textNodeName: 'innerXml',
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  removeNSPrefix: true,
-  parseTagValue: false,
-  jPath: false,
-});
-
-const elementListSchema = z.array(z.unknown()).default([]);
-const outlineSchema = z.object({
-  gpx: z.object({
-    wpt: z
-      .array(
-        z.object({
-          lat: z.string().default(''),
-          lon: z.string().default(''),
-          innerXml: z.string().default(''),
-        }),
-      )
-      .default([]),
-    rte: elementListSchema,
-    trk: elementListSchema,
-  }),
-});
+/** Comments and CDATA are matched as a whole, so that a tag inside them is not. */
+const COMMENT = /<!--[\s\S]*?(?:-->|$)/;
+const CDATA = /<!\[CDATA\[[\s\S]*?(?:\]\]>|$)/;
+/** Captures the name. `trkpt` is matched only to end the search step within a long track. */
+const TAG = /<\/?(?:[\w.-]+:)?(wpt|rte|trk|trkpt)(?=[\s/>])[^<>]*>/;
+const MARKUP = new RegExp(`${COMMENT.source}|${CDATA.source}|${TAG.source}`, 'g');
 
 /** The phone's TextDecoder knows UTF-8 only. It drops a byte order mark. */
 async function decodeText(bytes: Uint8Array, yieldToEventLoop: () => Promise<void>) {
@@ -79,12 +50,29 @@ async function decodeText(bytes: Uint8Array, yieldToEventLoop: () => Promise<voi
   }
 }
 
-function parseOutline(text: string) {
-  try {
-    return outlineSchema.parse(outlineParser.parse(text)).gpx;
-  } catch {
-    throw new RefusedFileError('damaged');
+/** The XML parser cannot pause, so the file is cut into elements that it parses one at a time. */
+async function findElements(text: string, yieldToEventLoop: () => Promise<void>) {
+  const outline: GpxOutline = { waypointXmls: [], routeAndTrackCount: 0 };
+  let openElement: { name: string; startIndex: number } | null = null;
+  let matchCount = 0;
+
+  for (const { 0: tag, 1: name, index } of text.matchAll(MARKUP)) {
+    if (++matchCount % MATCHES_PER_STEP === 0) await yieldToEventLoop();
+    if (name === undefined || name === 'trkpt') continue;
+    if (openElement && openElement.name !== name) continue;
+
+    const isEndTag = tag.startsWith('</');
+    if (isEndTag !== (openElement !== null)) throw new RefusedFileError('damaged');
+    openElement ??= { name, startIndex: index };
+    if (!isEndTag && !tag.endsWith('/>')) continue;
+
+    const elementXml = text.slice(openElement.startIndex, index + tag.length);
+    if (name === 'wpt') outline.waypointXmls.push(elementXml);
+    else outline.routeAndTrackCount++;
+    openElement = null;
   }
+  if (openElement) throw new RefusedFileError('damaged');
+  return outline;
 }
 
 /** Rejects with a RefusedFileError that names the cause, or with the error of a failed read. */
@@ -96,10 +84,11 @@ export async function readGpxOutline(
   const text = await decodeText(await file.readBytes(), yieldToEventLoop);
   if (!GPX_START_TAG.test(text)) throw new RefusedFileError('notGpx');
 
-  const { wpt, rte, trk } = parseOutline(text);
-  if (wpt.length === 0) throw new RefusedFileError('noWaypoints');
-  if (wpt.length > MAX_WAYPOINT_COUNT) throw new RefusedFileError('tooManyWaypoints');
-  // The parser accepts a file that was cut off between two elements.
+  const outline = await findElements(text, yieldToEventLoop);
+  const waypointCount = outline.waypointXmls.length;
+  if (waypointCount === 0) throw new RefusedFileError('noWaypoints');
+  if (waypointCount > MAX_WAYPOINT_COUNT) throw new RefusedFileError('tooManyWaypoints');
+  // Catches a file that was cut off between two elements.
   if (!GPX_END_TAG.test(text)) throw new RefusedFileError('damaged');
-  return { waypoints: wpt, routeAndTrackCount: rte.length + trk.length };
+  return outline;
 }

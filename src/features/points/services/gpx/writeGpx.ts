@@ -1,6 +1,6 @@
 import XMLBuilder from 'fast-xml-builder';
+import { splitIntoBatches } from '../../../../shared/collections/splitIntoBatches';
 import type { UserPoint } from '../pointSchema';
-import { splitIntoBatches } from '../splitIntoBatches';
 import { MAX_FILE_SIZE_BYTES, MAX_WAYPOINT_COUNT } from './gpxLimits';
 import { GPX_SYMBOLS } from './gpxSymbols';
 

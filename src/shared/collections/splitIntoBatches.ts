@@ -1,5 +1,5 @@
 /** Small enough that the work on one batch does not hold up a frame for long. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   const batches: Item[][] = [];
