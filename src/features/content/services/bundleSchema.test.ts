@@ -45,6 +45,10 @@ it('rejects a station whose operator is missing', () => {
   ]);
 });
 
+it('rejects a publishedAt whose offset does not exist', () => {
+  expect(getMessages({ publishedAt: '2027-06-01T00:00:00+99:99' })).not.toEqual([]);
+});
+
 it('accepts a zone that is valid for a single day', () => {
   const zone = { ...bundle.zones[0], validFrom: '2027-06-01', validTo: '2027-06-01' };
 

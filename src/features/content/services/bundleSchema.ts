@@ -8,21 +8,25 @@ import { zoneSchema } from './zoneSchema';
 
 export const releaseSchema = z.object({
   version: z.string().min(1),
-  publishedAt: z.string().datetime({ offset: true }),
+  publishedAt: z
+    .string()
+    .datetime({ offset: true })
+    // `datetime` accepts an offset such as "+99:99", which would make every comparison false.
+    .refine((text) => !Number.isNaN(Date.parse(text)), 'Expected a valid UTC offset'),
 });
 
-/** The one schema of `bundle.json`, for the pipeline and the app. Unknown fields are ignored. */
-export const bundleSchema = z
-  .object({
-    ...releaseSchema.shape,
-    zones: z.array(zoneSchema),
-    ports: z.array(portSchema),
-    ...timetableSchema.shape,
-    infoArticles: z.array(infoArticleSchema),
-    contacts: z.array(contactSchema),
-  })
-  .superRefine((bundle, context) => {
-    for (const message of findBundleProblems(bundle)) context.addIssue({ code: 'custom', message });
-  });
+export const bundleFieldsSchema = z.object({
+  ...releaseSchema.shape,
+  zones: z.array(zoneSchema),
+  ports: z.array(portSchema),
+  ...timetableSchema.shape,
+  infoArticles: z.array(infoArticleSchema),
+  contacts: z.array(contactSchema),
+});
+
+/** The schema of `bundle.json`. Unknown fields are ignored. */
+export const bundleSchema = bundleFieldsSchema.superRefine((bundle, context) => {
+  for (const message of findBundleProblems(bundle)) context.addIssue({ code: 'custom', message });
+});
 
 export type ContentBundle = z.infer<typeof bundleSchema>;

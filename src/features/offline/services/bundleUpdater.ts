@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
+import { ContentError } from '../../../shared/services/ContentError';
 import type { ContentClient } from '../../../shared/services/offlineServices';
 import type { Services } from '../../../shared/services/services';
 import { readRecord, serializeRecord } from '../../../shared/storage/storedRecord';
-import { bundleSchema, type ContentBundle, type ContentStore } from '../../content/core';
-import { parseJson } from './parseJson';
+import { parseBundle, type ContentBundle, type ContentStore } from '../../content/core';
 import { createVersionedDirectory } from './versionedDirectory';
 
 export const BUNDLE_FILE_NAME = 'bundle.json';
@@ -17,9 +17,10 @@ const ETAG_FORMAT = {
 
 /** Keeps the newest valid bundle, shipped or downloaded, in the content store. */
 export function createBundleUpdater(
-  { fileStore, storage }: Pick<Services, 'fileStore' | 'storage'>,
+  services: Pick<Services, 'fileStore' | 'storage' | 'yieldToEventLoop'>,
   content: ContentStore,
 ) {
+  const { fileStore, storage, yieldToEventLoop } = services;
   const directory = createVersionedDirectory(fileStore, 'bundle');
 
   function getCurrentPublishedAtMs(): number {
@@ -28,7 +29,9 @@ export function createBundleUpdater(
 
   async function readBundle(directoryPath: string): Promise<ContentBundle> {
     const text = await fileStore.readText(`${directoryPath}/${BUNDLE_FILE_NAME}`);
-    return parseJson(bundleSchema, text, BUNDLE_FILE_NAME);
+    return parseBundle(text, yieldToEventLoop).catch((cause: unknown) => {
+      throw new ContentError('invalid', `${BUNDLE_FILE_NAME} failed validation`, { cause });
+    });
   }
 
   /** Withholds the ETag of a bundle whose file was lost: a 304 would prevent its replacement. */

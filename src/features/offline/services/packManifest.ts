@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 import { ContentError } from '../../../shared/services/ContentError';
 import type { ContentClient } from '../../../shared/services/offlineServices';
-import { parseJson } from './parseJson';
 
 export const MANIFEST_FILE_NAME = 'pack-manifest.json';
 export const MAX_PACK_BYTES = 200_000_000;
@@ -25,6 +24,14 @@ export const packManifestSchema = z
 
 export type PackManifest = z.infer<typeof packManifestSchema>;
 
+function parseManifest(text: string): PackManifest {
+  try {
+    return packManifestSchema.parse(JSON.parse(text));
+  } catch (cause) {
+    throw new ContentError('invalid', `${MANIFEST_FILE_NAME} failed validation`, { cause });
+  }
+}
+
 /** Rejects with a `ContentError`, also for a pack above `MAX_PACK_BYTES`. */
 export async function fetchPackManifest(
   client: ContentClient,
@@ -35,8 +42,7 @@ export async function fetchPackManifest(
     maxBytes: MAX_MANIFEST_BYTES,
     signal,
   });
-  const text = new TextDecoder().decode(file?.bytes);
-  const manifest = parseJson(packManifestSchema, text, MANIFEST_FILE_NAME);
+  const manifest = parseManifest(new TextDecoder().decode(file?.bytes));
   if (manifest.sizeBytes > MAX_PACK_BYTES) {
     throw new ContentError('tooLarge', `sizeBytes ${manifest.sizeBytes} exceeds ${MAX_PACK_BYTES}`);
   }

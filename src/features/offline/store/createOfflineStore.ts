@@ -42,7 +42,14 @@ export interface OfflineState {
 interface Dependencies {
   services: Pick<
     Services,
-    'appState' | 'clock' | 'computeSha256' | 'contentClient' | 'fileStore' | 'network' | 'storage'
+    | 'appState'
+    | 'clock'
+    | 'computeSha256'
+    | 'contentClient'
+    | 'fileStore'
+    | 'network'
+    | 'storage'
+    | 'yieldToEventLoop'
   >;
   content: ContentStore;
   settings: SettingsStore;
@@ -72,13 +79,12 @@ export function createOfflineStore({
       set({ installedPack: pack, tileOverlay: pack?.tileOverlay ?? null });
       const offlinePackAt = pack?.installedAt ?? null;
       const offlinePackVersion = pack?.manifest.version ?? null;
-      const stored = settings.getState().settings;
-      if (
-        stored.offlinePackAt === offlinePackAt &&
-        stored.offlinePackVersion === offlinePackVersion
-      )
-        return;
-      await settings.getState().update({ offlinePackVersion, offlinePackAt });
+      const { settings: stored, storageError, update } = settings.getState();
+      // A write would replace the unreadable record with the defaults, without the user's doing.
+      if (storageError === 'unreadable') return;
+      const isRecorded =
+        stored.offlinePackAt === offlinePackAt && stored.offlinePackVersion === offlinePackVersion;
+      if (!isRecorded) await update({ offlinePackVersion, offlinePackAt });
     }
 
     /** Runs operations on the pack's files in sequence, because they share a staging directory. */

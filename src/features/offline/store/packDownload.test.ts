@@ -114,6 +114,16 @@ it('keeps the pack when the settings could not be written', async () => {
   expect(readTile('15/0/0.png')?.[0]).toBe(1);
 });
 
+it('leaves settings that cannot be read untouched at launch', async () => {
+  await getState().downloadPack();
+  const laterRecord = JSON.stringify({ formatVersion: 99, data: {} });
+  services.storage.rows.set('settings', laterRecord);
+
+  await launchApp();
+
+  expect(services.storage.rows.get('settings')).toBe(laterRecord);
+});
+
 describe('with a pack installed', () => {
   let oldFiles: Map<string, Uint8Array>;
 
