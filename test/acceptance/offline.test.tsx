@@ -1,9 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
 import { Path } from 'react-native-svg';
-import { createNativeGuideServices } from '../../src/native/guide/createNativeGuideServices';
-import { createNetworkMonitor } from '../../src/native/networkMonitor';
-import { createNativeOfflineServices } from '../../src/native/offline/createNativeOfflineServices';
 import { dayChartColors } from '../../src/shared/design/chartColors';
 import { getDestination } from '../../src/shared/geo/measure';
 import { toMps } from '../../src/shared/geo/units';
@@ -12,12 +8,7 @@ import { OPEN_WATER } from '../fakes/fixes';
 import { createTestPack, createTestTiles, getPackFiles } from '../fakes/hostedContent';
 import { createDeparture, createTimetable } from '../fakes/timetable';
 import { pressButton, pressTab, renderApp } from './renderApp';
-
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('expo/fetch', () => ({ fetch: (...parameters) => globalThis.fetch(...parameters) }));
-jest.mock('expo-constants', () => ({
-  expoConfig: { extra: { contentUrl: 'https://content.example' } },
-}));
+import { tourGuide } from './tourGuide';
 
 const PACK = createTestPack();
 const DOWNLOAD_LABEL = 'Download (0.2 MB)';
@@ -204,77 +195,5 @@ describe('a fresh install that has never been online', () => {
     await tourGuide();
 
     expect(screen.getByText(/Updates once you are online/)).toBeOnTheScreen();
-  });
-});
-
-/** Opens each part of the guide, expects its content, and ends in Settings. */
-async function tourGuide() {
-  await pressTab('Ports');
-  expect(screen.getByText(/^\d+ ports$/)).toBeOnTheScreen();
-  await pressTab('Ships');
-  expect(screen.getAllByRole('button', { name: /\d\d:\d\d/ })).not.toEqual([]);
-  await pressTab('Lake');
-  await pressTab('More');
-  await pressButton(/^Info/);
-  expect(screen.getAllByText('Regulations')).not.toEqual([]);
-  await pressButton('Back');
-  await pressButton(/^Contacts/);
-  expect(screen.getAllByText(/police/i)).not.toEqual([]);
-  await pressButton('Back');
-  await pressButton(/^Settings/);
-}
-
-describe('a full run on the production network adapters', () => {
-  const originalGlobals = {
-    fetch,
-    XMLHttpRequest: globalThis.XMLHttpRequest,
-    WebSocket: globalThis.WebSocket,
-  };
-  afterEach(() => Object.assign(globalThis, originalGlobals));
-
-  /** Replaces every JavaScript way to the network. Nothing leaves the process. */
-  function recordRequests() {
-    const requests: { url: string; options?: RequestInit }[] = [];
-    const hostedFiles = getPackFiles(PACK);
-    Object.assign(globalThis, {
-      async fetch(url: string, options: RequestInit) {
-        requests.push({ url, options });
-        const file = hostedFiles.get(new URL(url).pathname.slice(1));
-        return file ? new Response(file) : new Response('', { status: 404 });
-      },
-      XMLHttpRequest: jest.fn(() => ({ open: (_method, url) => requests.push({ url }) })),
-      WebSocket: jest.fn((url) => requests.push({ url })),
-    });
-    return requests;
-  }
-
-  it('contacts only the content host and BAFU, without a position or cookies', async () => {
-    const requests = recordRequests();
-    // Only NetInfo's native side is replaced, so its reachability polling would be recorded.
-    NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
-    const { sendFixes } = await renderApp({
-      services: {
-        ...createFakeServices(),
-        contentClient: createNativeOfflineServices().contentClient,
-        gaugeSource: createNativeGuideServices().gaugeSource,
-        network: createNetworkMonitor(),
-      },
-      settings: { hasSeenAnchorChecklist: true },
-      bundle: TIMETABLE,
-    });
-
-    await sendFixes(7, { ...OUTER_SHORE_ZONE, speedMps: toMps(15) });
-    await pressButton('Anchor');
-    await pressButton('Arm');
-    await pressButton('Back');
-    await tourGuide();
-    await pressButton(DOWNLOAD_LABEL);
-
-    expect(screen.getByText('Ready for offline use')).toBeOnTheScreen();
-    expect(new Set(requests.map(({ url }) => new URL(url).host))).toEqual(
-      new Set(['content.example', 'lindas.admin.ch', 'data.bafu.admin.ch']),
-    );
-    expect(new Set(requests.map(({ options }) => options?.credentials))).toEqual(new Set(['omit']));
-    expect(JSON.stringify(requests)).not.toMatch(/47\.2|8\.77/);
   });
 });

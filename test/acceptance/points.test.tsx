@@ -5,7 +5,7 @@ import type { FakeServices } from '../fakes/fakeServices';
 import { OPEN_WATER } from '../fakes/fixes';
 import { createPoint, createServicesWithPoints } from '../fakes/points';
 import { setWindowSize } from '../setWindowSize';
-import { flushEffects, pressButton, pressByRole, pressTab, renderApp } from './renderApp';
+import { flushEffects, pressButton, pressByRole, renderApp } from './renderApp';
 
 const EMPTY_STATE = 'No points yet — long-press the map to add one.';
 
@@ -32,12 +32,6 @@ async function openEditorOf(point: UserPoint) {
   await act(async () => app.services.map.getProps().onMarkerPress(`point:${point.id}`));
   await pressButton('Edit');
   return app;
-}
-
-async function openDeleteAllDialog() {
-  await pressTab('More');
-  await pressButton(/^Settings/);
-  await pressButton(/Delete all my data/);
 }
 
 function typeName(name: string) {
@@ -243,52 +237,4 @@ describe('My Points', () => {
 
     expect(screen.getByTestId('dialog')).toHaveTextContent(/outside the chart \(1\)Léman/);
   });
-});
-
-describe('Delete all my data', () => {
-  async function renderWithRunningWatch() {
-    const app = await renderWithPoints(nearPoint);
-    await app.sendFixes(1);
-    await act(() => app.stores.anchor.getState().arm(30));
-    return app;
-  }
-
-  it('names a running watch in its confirmation', async () => {
-    await renderWithRunningWatch();
-
-    await openDeleteAllDialog();
-
-    expect(screen.getByText(/An anchor watch is running/)).toBeOnTheScreen();
-  });
-
-  it('stops the watch and removes every record of the user', async () => {
-    const { services, stores } = await renderWithRunningWatch();
-    await openDeleteAllDialog();
-
-    await pressButton('Delete everything');
-
-    const remainingKeys = [...services.storage.rows.keys()];
-    expect(remainingKeys.filter((key) => /point|settings|anchor/i.test(key))).toEqual([]);
-    expect(stores.anchor.getState().isWatching).toBe(false);
-  });
-
-  it('shows a failure', async () => {
-    const { services } = await renderWithPoints(nearPoint);
-    await openDeleteAllDialog();
-    services.storage.isWriteFailing = true;
-
-    await pressButton('Delete everything');
-
-    expect(screen.getByText('Not everything was deleted')).toBeOnTheScreen();
-  });
-});
-
-it('switches to the built-in chart from the privacy screen', async () => {
-  const { stores } = await renderApp();
-  await pressTab('More');
-  await pressButton(/^Privacy/);
-
-  await pressByRole('switch', /Use the built-in chart/);
-
-  expect(stores.settings.getState().settings.baseMap).toBe('outline');
 });

@@ -26,6 +26,12 @@ export async function launchOfflineStore(
     offline,
     settings,
     getBundle: () => content.getState().bundle,
+    /** Returns the file that the overlay's URL for `tilePath` ("z/x/y.png") names. */
+    readTile(tilePath: string) {
+      const urlTemplate = offline.getState().tileOverlay?.urlTemplate ?? '';
+      const url = urlTemplate.replace('{z}/{x}/{y}.png', tilePath);
+      return services.fileStore.files.get(url.replace('file:///content/', ''));
+    },
     /** Resolves at the first state that satisfies `predicate`. */
     waitUntil: (predicate: (state: ReturnType<typeof offline.getState>) => boolean) =>
       new Promise<void>((resolve) => {
