@@ -19,6 +19,7 @@ const LANGUAGE_OPTIONS = [
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { settings, storageError, update } = useSettingsStore((state) => state);
+  const saveAction = { label: t('common.save'), onPress: () => void update({}) };
   return (
     <Screen
       title={t('menu.entries.Settings.title')}
@@ -28,7 +29,7 @@ export function SettingsScreen() {
             tone="danger"
             icon="alert-circle-outline"
             message={t(`menu.settings.errors.${storageError}`)}
-            action={{ label: t('common.save'), onPress: () => void update({}) }}
+            action={storageError === 'writeFailed' ? saveAction : undefined}
           />
         )
       }

@@ -4,6 +4,9 @@ import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { shadows, spacing } from '../../../shared/design/tokens';
 
+/** The card lies over the chart, and at 200 % it would cover the boat. */
+const MAX_FONT_SCALE = 1.3;
+
 interface OfferCardProps {
   title: string;
   message: string;
@@ -19,8 +22,10 @@ export function OfferCard({ title, message, leading, footer, children }: OfferCa
     <Card style={styles.card}>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="detail" color="textSecondary">
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </AppText>
+        <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {message}
         </AppText>
         {footer}

@@ -65,7 +65,7 @@ export function createPackInstaller(
       onProgress: (receivedBytes) =>
         onProgress({ phase: 'downloading', percent: toPercent(receivedBytes, sizeBytes) }),
     });
-    if (file === null || toHex(await computeSha256(file.bytes)) !== sha256.toLowerCase()) {
+    if (file === null || toHex(await computeSha256(file.bytes)) !== sha256) {
       throw new ContentError('invalid', `${fileName} does not match sha256 ${sha256}`);
     }
     return file.bytes;

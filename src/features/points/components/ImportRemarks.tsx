@@ -65,7 +65,7 @@ export function ImportRemarks({ report }: ImportRemarksProps) {
           <RemarkRow
             key={kind}
             {...REMARK_STYLES[kind]}
-            title={`${reason} (${remarks.length})`}
+            title={`${reason}\u00a0(${remarks.length})`}
             detail={listNames(remarks)}
           />
         );
@@ -74,7 +74,7 @@ export function ImportRemarks({ report }: ImportRemarksProps) {
         <RemarkRow
           icon="map-marker-path"
           tone="neutral"
-          title={`${t('points.transfer.routesTitle')} (${report.routeAndTrackCount})`}
+          title={`${t('points.transfer.routesTitle')}\u00a0(${report.routeAndTrackCount})`}
           detail={t('points.transfer.routesDetail')}
         />
       )}

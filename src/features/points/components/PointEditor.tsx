@@ -1,16 +1,18 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../../../shared/components/Button';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
-import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { sizes, spacing } from '../../../shared/design/tokens';
 import { useIsWideLayout } from '../../../shared/design/useIsWideLayout';
 import { usePointEditor } from '../hooks/usePointEditor';
 import type { PointDraft } from '../services/pointSchema';
+import { EditorActions } from './EditorActions';
 import { PointForm, type PointFormHandle } from './PointForm';
 import { PositionPicker } from './PositionPicker';
+
+/** In a lower window, the keyboard leaves no room for both a field and the buttons under it. */
+const MIN_FORM_WITH_ACTIONS_HEIGHT = 500;
 
 export interface PointEditorProps {
   pointId: string;
@@ -21,8 +23,10 @@ export interface PointEditorProps {
 export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
+  const { height } = useWindowDimensions();
+  const hasActionsUnderMap = isWideLayout && height < MIN_FORM_WITH_ACTIONS_HEIGHT;
   const editor = usePointEditor(pointId, initialDraft);
-  const { draft, errors, failedOperation, runningOperation, discardGuard, updateDraft } = editor;
+  const { draft, errors, discardGuard, updateDraft } = editor;
   const [isConfirmingDelete, setConfirmingDelete] = useState(false);
   const form = useRef<PointFormHandle>(null);
 
@@ -33,12 +37,28 @@ export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) 
     else Keyboard.dismiss();
   }
 
+  function askToDelete() {
+    Keyboard.dismiss();
+    setConfirmingDelete(true);
+  }
+
+  const actions = (
+    <EditorActions
+      isOutsideCoverage={errors.includes('outsideCoverage')}
+      runningOperation={editor.runningOperation}
+      failedOperation={editor.failedOperation}
+      onSave={handleSave}
+      onDelete={isNew ? undefined : askToDelete}
+      style={hasActionsUnderMap ? styles.mapActions : styles.formActions}
+    />
+  );
   return (
     <Screen isFullWidth title={t(isNew ? 'points.editor.newTitle' : 'points.editor.editTitle')}>
       <View style={isWideLayout ? styles.row : styles.column}>
         {/* The map lies outside the scroll view, so that panning and scrolling do not compete. */}
         <View style={isWideLayout ? styles.sideMapPane : styles.topMapPane}>
           <PositionPicker draft={draft} onChange={({ lat, lon }) => updateDraft({ lat, lon })} />
+          {hasActionsUnderMap && actions}
         </View>
         <View style={isWideLayout ? styles.sideFormPane : styles.bottomFormPane}>
           <PointForm
@@ -48,45 +68,7 @@ export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) 
             isNew={isNew}
             onChange={updateDraft}
           />
-          <View style={styles.footer}>
-            {errors.includes('outsideCoverage') && (
-              <Notice
-                tone="danger"
-                icon="map-marker-off-outline"
-                message={t('points.editor.errors.outsideCoverage')}
-              />
-            )}
-            {failedOperation && (
-              <Notice
-                tone="danger"
-                icon="alert-circle-outline"
-                message={t(`points.editor.failures.${failedOperation}`)}
-              />
-            )}
-            <View style={styles.actions}>
-              {!isNew && (
-                <Button
-                  variant="tinted"
-                  tone="danger"
-                  icon="trash-can-outline"
-                  label={t('common.delete')}
-                  isDisabled={runningOperation !== null}
-                  onPress={() => {
-                    Keyboard.dismiss();
-                    setConfirmingDelete(true);
-                  }}
-                />
-              )}
-              <Button
-                icon="check"
-                label={t('common.save')}
-                isBusy={runningOperation === 'save'}
-                isDisabled={runningOperation !== null}
-                onPress={handleSave}
-                style={styles.saveButton}
-              />
-            </View>
-          </View>
+          {!hasActionsUnderMap && actions}
         </View>
       </View>
       {isConfirmingDelete && (
@@ -131,7 +113,6 @@ const styles = StyleSheet.create({
   bottomFormPane: { flexBasis: 330, flexGrow: 2, flexShrink: 1 },
   sideMapPane: { flex: 1, paddingRight: spacing.lg, paddingBottom: spacing.md },
   sideFormPane: { width: sizes.sidePanelWidth },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  saveButton: { flexGrow: 1 },
+  mapActions: { paddingTop: spacing.sm },
+  formActions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

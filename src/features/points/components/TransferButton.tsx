@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { usePointsStore } from '../hooks/usePointsStore';
 import { TransferDialogs } from './TransferDialogs';
@@ -16,7 +17,10 @@ export function TransferButton() {
         icon="swap-vertical"
         label={t('points.transfer.button')}
         isBusy={isTransferring}
-        onPress={() => setChoosing(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setChoosing(true);
+        }}
       />
       <TransferDialogs isChoosing={isChoosing} onChoiceEnd={() => setChoosing(false)} />
     </>

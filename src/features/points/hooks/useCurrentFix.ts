@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { isInsideCoverage } from '../../../shared/geo/coverage';
 import { usePositionStoreApi } from '../../position';
@@ -11,6 +12,8 @@ export function useCurrentFix() {
   const [problem, setProblem] = useState<FixProblem | null>(null);
 
   function refuseFix(reason: FixProblem): null {
+    // The keyboard would cover the buttons of the dialog that names the problem.
+    Keyboard.dismiss();
     setProblem(reason);
     return null;
   }

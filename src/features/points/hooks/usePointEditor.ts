@@ -10,7 +10,7 @@ import {
 import { useDiscardGuard } from './useDiscardGuard';
 import { usePointsStore } from './usePointsStore';
 
-type Operation = 'save' | 'delete';
+export type EditorOperation = 'save' | 'delete';
 
 /** The state of the editor for the point `pointId`, which need not be stored yet. */
 export function usePointEditor(pointId: string, initialDraft: PointDraft) {
@@ -19,12 +19,12 @@ export function usePointEditor(pointId: string, initialDraft: PointDraft) {
   const showOnMap = useShowOnMap();
   const [draft, setDraft] = useState(initialDraft);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const [runningOperation, setRunningOperation] = useState<Operation | null>(null);
-  const [failedOperation, setFailedOperation] = useState<Operation | null>(null);
+  const [runningOperation, setRunningOperation] = useState<EditorOperation | null>(null);
+  const [failedOperation, setFailedOperation] = useState<EditorOperation | null>(null);
   const discardGuard = useDiscardGuard(!isSameDraft(draft, initialDraft));
   const errors = findDraftErrors(draft);
 
-  async function finishEditing(operation: Operation, write: Promise<void>, focus?: MapFocus) {
+  async function finishEditing(operation: EditorOperation, write: Promise<void>, focus?: MapFocus) {
     setRunningOperation(operation);
     setFailedOperation(null);
     try {

@@ -30,12 +30,12 @@ export const privacy: typeof english = {
     position: {
       title: 'Deine Position',
       description:
-        'Sie dient der Karte, den Warnungen und der Ankerwache. Im Hintergrund wird sie nur während einer Wache gelesen.',
+        'Für Karte, Warnungen und Ankerwache. Im Hintergrund wird sie nur während einer Wache gelesen.',
     },
     records: {
       title: 'Punkte, Einstellungen und Ankerwache',
       description:
-        'Sie sind von Backups und Geräteübertragungen ausgenommen. Exportiere deine Punkte, um sie auf ein neues Handy mitzunehmen.',
+        'Kein Backup enthält sie. Auf ein neues Handy kommen deine Punkte nur mit einem Export.',
     },
   },
   yourData: 'Deine Daten',
@@ -53,6 +53,6 @@ export const privacy: typeof english = {
     confirm: 'Alles löschen',
     failedTitle: 'Nicht alles wurde gelöscht',
     failedMessage:
-      'Ein Teil deiner Daten ist noch auf diesem Gerät. Versuche es nochmals oder deinstalliere die App, um sie zu entfernen.',
+      'Ein Teil deiner Daten ist noch auf diesem Gerät. Versuche es nochmals oder deinstalliere die App, um ihn zu entfernen.',
   },
 };
