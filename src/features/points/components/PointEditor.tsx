@@ -22,9 +22,9 @@ export interface PointEditorProps {
 
 export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) {
   const { t } = useTranslation();
-  const isWideLayout = useIsWideLayout();
-  const { height } = useWindowDimensions();
-  const hasActionsUnderMap = isWideLayout && height < MIN_FORM_WITH_ACTIONS_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useIsWideLayout() && width > height;
+  const hasActionsUnderMap = isSideBySide && height < MIN_FORM_WITH_ACTIONS_HEIGHT;
   const editor = usePointEditor(pointId, initialDraft);
   const { draft, errors, discardGuard, updateDraft } = editor;
   const [isConfirmingDelete, setConfirmingDelete] = useState(false);
@@ -53,14 +53,17 @@ export function PointEditor({ pointId, initialDraft, isNew }: PointEditorProps) 
     />
   );
   return (
-    <Screen isFullWidth title={t(isNew ? 'points.editor.newTitle' : 'points.editor.editTitle')}>
-      <View style={isWideLayout ? styles.row : styles.column}>
+    <Screen
+      isFullWidth={isSideBySide}
+      title={t(isNew ? 'points.editor.newTitle' : 'points.editor.editTitle')}
+    >
+      <View style={isSideBySide ? styles.row : styles.column}>
         {/* The map lies outside the scroll view, so that panning and scrolling do not compete. */}
-        <View style={isWideLayout ? styles.sideMapPane : styles.topMapPane}>
+        <View style={isSideBySide ? styles.sideMapPane : styles.topMapPane}>
           <PositionPicker draft={draft} onChange={({ lat, lon }) => updateDraft({ lat, lon })} />
           {hasActionsUnderMap && actions}
         </View>
-        <View style={isWideLayout ? styles.sideFormPane : styles.bottomFormPane}>
+        <View style={isSideBySide ? styles.sideFormPane : styles.bottomFormPane}>
           <PointForm
             ref={form}
             draft={draft}
@@ -110,7 +113,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
   },
-  bottomFormPane: { flexBasis: 330, flexGrow: 2, flexShrink: 1 },
+  bottomFormPane: { flexBasis: 330, maxHeight: 520, flexGrow: 2, flexShrink: 1 },
   sideMapPane: { flex: 1, paddingRight: spacing.lg, paddingBottom: spacing.md },
   sideFormPane: { width: sizes.sidePanelWidth },
   mapActions: { paddingTop: spacing.sm },
