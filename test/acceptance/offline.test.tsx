@@ -14,7 +14,7 @@ const PACK = createTestPack();
 const DOWNLOAD_LABEL = 'Download (0.2 MB)';
 /** Replaces the shipped timetable, which may not cover the fake clock's date after an import. */
 const TIMETABLE = createTimetable([createDeparture()]);
-const OUTER_SHORE_ZONE = { lat: 47.2345, lon: 8.7745 };
+const OUTER_SHORE_ZONE = { lat: 47.232, lon: 8.7745 };
 
 function createServicesWithPack() {
   const services = createFakeServices();
