@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createStyleHook } from '../design/theme';
@@ -16,6 +16,8 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({ isFullWidth = false, footer, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
+  // The header shows at once. React then renders the body in slices that do not block a fix or a tap.
+  const isBodyShown = useDeferredValue(true, false);
   return (
     <SafeAreaView
       edges={headerProps.isTab ? ['top', 'left', 'right'] : undefined}
@@ -27,8 +29,8 @@ export function Screen({ isFullWidth = false, footer, children, ...headerProps }
         style={[styles.column, !isFullWidth && styles.readableColumn]}
       >
         <ScreenHeader {...headerProps} />
-        {children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {isBodyShown && children}
+        {isBodyShown && footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

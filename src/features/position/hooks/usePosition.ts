@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import { getDistanceM } from '../../../shared/geo/measure';
 import { createStoreContext } from '../../../shared/store/createStoreContext';
@@ -17,11 +17,9 @@ export const {
  */
 export function useCoarsePosition(minMoveM: number): LatLon | null {
   const store = usePositionStoreApi();
-  const isFocused = useIsFocused();
   const [position, setPosition] = useState<LatLon | null>(store.getState().motion?.fix ?? null);
 
-  useEffect(() => {
-    if (!isFocused) return;
+  const subscribeToPosition = useCallback(() => {
     let lastPosition: LatLon | null = null;
     function updatePosition({ motion }: PositionState) {
       const fix = motion?.fix ?? null;
@@ -31,7 +29,8 @@ export function useCoarsePosition(minMoveM: number): LatLon | null {
     }
     updatePosition(store.getState());
     return store.subscribe(updatePosition);
-  }, [isFocused, minMoveM, store]);
+  }, [minMoveM, store]);
+  useFocusEffect(subscribeToPosition);
 
   return position;
 }
