@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as ExpoHaptics from 'expo-haptics';
 import * as ExpoKeepAwake from 'expo-keep-awake';
-import { Linking, Vibration } from 'react-native';
+import { Linking, Platform, Vibration } from 'react-native';
 import { haptics } from './haptics';
 import { createKeepAwake } from './keepAwake';
 import { linkOpener } from './linkOpener';
@@ -97,6 +97,14 @@ it('vibrates for a warning when the haptic engine rejects', async () => {
 
 it('reports that a device without a phone app cannot dial', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('Unable to open URL: tel:118'));
+  jest.spyOn(Linking, 'canOpenURL').mockResolvedValue(false);
 
   expect(await linkOpener.dialNumber('118')).toBe(false);
+});
+
+it('takes a rejection on an iPhone that can dial for a cancelled call prompt', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('Unable to open URL: tel:118'));
+  jest.spyOn(Linking, 'canOpenURL').mockResolvedValue(true);
+
+  expect(await linkOpener.dialNumber('118')).toBe(Platform.OS === 'ios');
 });

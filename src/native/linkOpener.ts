@@ -1,14 +1,18 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { LinkOpener } from '../shared/services/deviceServices';
 
 export const linkOpener: LinkOpener = {
-  // `canOpenURL` is not asked: it answers false for schemes that the manifest does not list.
-  dialNumber: (phoneNumber) =>
-    Linking.openURL(`tel:${phoneNumber}`).then(
-      () => true,
-      () => false,
-    ),
+  async dialNumber(phoneNumber) {
+    const url = `tel:${phoneNumber}`;
+    try {
+      await Linking.openURL(url);
+      return true;
+    } catch {
+      // iOS also rejects when the user cancels its call prompt.
+      return Platform.OS === 'ios' && Linking.canOpenURL(url).catch(() => false);
+    }
+  },
   async openWebPage(url) {
     await openBrowserAsync(url);
   },
