@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colors } from '../design/colors';
 import { useTheme } from '../design/theme';
 import { typography } from '../design/tokens';
@@ -33,6 +33,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={getFontScaleLimit(typography[variant].fontSize)}
+      // Android otherwise ignores soft hyphens and cuts long German words anywhere.
+      android_hyphenationFrequency={PixelRatio.getFontScale() > 1 ? 'normal' : 'none'}
       {...textProps}
       style={[
         typography[variant],

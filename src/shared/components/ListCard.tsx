@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '../design/colors';
 import { createStyleHook } from '../design/theme';
 import { radii, shadows, spacing } from '../design/tokens';
+import { useIsLargeText } from '../design/useIsLargeText';
 import { formatDistance } from '../geo/units';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -34,25 +35,30 @@ export function ListCard({
   children,
 }: ListCardProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const distance = distanceM !== null && (
+    <AppText variant="label" color="textSecondary" isTabular maxFontSizeMultiplier={1.4}>
+      {formatDistance(distanceM)}
+    </AppText>
+  );
   return (
     <Touchable onPress={onPress} style={[styles.card, isSelected && styles.selectedCard]}>
       <IconTile icon={icon} tone={tone} isFilled={isSelected} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText variant="bodyStrong">{title}</AppText>
         {subtitle !== undefined && (
-          <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+          <AppText
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={isLargeText ? undefined : 2}
+          >
             {subtitle}
           </AppText>
         )}
+        {isLargeText && distance}
         {children}
       </View>
-      {distanceM !== null && (
-        <AppText variant="label" color="textSecondary" isTabular>
-          {formatDistance(distanceM)}
-        </AppText>
-      )}
+      {!isLargeText && distance}
     </Touchable>
   );
 }

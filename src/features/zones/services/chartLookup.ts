@@ -1,11 +1,11 @@
 import type { LatLon } from '../../../shared/geo/coordinates';
 import type { Lake, Shoreline } from '../../../shared/map/shorelineSchema';
-import type { Zone } from '../../content/core';
+import type { Content, Zone } from '../../content/core';
 import { createPolygonIndex, type PolygonIndex } from './polygonIndex';
 
 type Water = Shoreline['waters'][number];
 
-// Each index is built by its first query, so start-up pays nothing, and is freed with its bundle.
+// An index is built by `buildIndexes` or its first query, and is freed with its bundle.
 const zoneIndexes = new WeakMap<readonly Zone[], PolygonIndex<Zone>>();
 const waterIndexes = new WeakMap<readonly Water[], PolygonIndex<Water>>();
 
@@ -16,6 +16,11 @@ function getIndex<Item extends Zone | Water>(
   const index = indexes.get(items) ?? createPolygonIndex(items);
   indexes.set(items, index);
   return index;
+}
+
+export function buildIndexes({ bundle, shoreline }: Content): void {
+  getIndex(zoneIndexes, bundle.zones);
+  getIndex(waterIndexes, shoreline.waters);
 }
 
 /** Returns whether `zone` applies on the Swiss `date` ("yyyy-MM-dd"); both limits are inclusive. */

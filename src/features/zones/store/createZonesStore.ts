@@ -5,6 +5,7 @@ import { getSwissDate } from '../../../shared/time/swissTime';
 import type { ContentStore } from '../../content/core';
 import type { PositionState, PositionStore } from '../../position/core';
 import type { SettingsStore } from '../../settings/core';
+import { buildIndexes } from '../services/chartLookup';
 import { getZoneStatus, type ZoneStatus } from '../services/zoneStatus';
 import { updateZoneTracking, type ZoneTracking } from '../services/zoneTracking';
 
@@ -19,6 +20,9 @@ export interface ZonesState extends ZoneStatus {
   start: () => Promise<void>;
   dismissNotice: () => void;
 }
+
+/** After the first frame, and usually before the first fix, which has the map to redraw. */
+const INDEX_DELAY_MS = 500;
 
 interface ZonesDependencies {
   services: Pick<Services, 'appState' | 'clock' | 'haptics'>;
@@ -75,6 +79,7 @@ export function createZonesStore({
       isNoticeDismissed: false,
 
       async start() {
+        clock.startTimer(INDEX_DELAY_MS, () => buildIndexes(content.getState()));
         refreshDate();
         appState.subscribe(refreshDate);
         settings.subscribe(publishStatus);
