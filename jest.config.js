@@ -6,12 +6,10 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@gorhom',
   'flatbush',
   'flatqueue',
   'cheap-ruler',
   'kdbush',
-  'supercluster',
   'rbush',
   'quickselect',
   'd3-',
@@ -24,6 +22,8 @@ const commonOptions = {
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     ...iosPreset.transformIgnorePatterns.slice(1),
   ],
+  // Reading a global in jest's sandbox is many times slower than in a plain runtime.
+  sandboxInjectedGlobals: ['Array', 'Infinity', 'Map', 'Math', 'Number', 'Object', 'Set', 'Symbol'],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
 };
 
@@ -37,9 +37,6 @@ function createPhoneProject(platform) {
     // Added to the preset's transforms, which skip the `.mjs` files of d3-geo.
     transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: {
-      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
-    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.ts'],
   };

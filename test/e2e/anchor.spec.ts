@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import { ROUTES } from '../../dev/simulator/routes';
-import { expect, getSimulatorEvents, openApp, setConditions, test } from './fixtures';
+import {
+  advanceSeconds,
+  expect,
+  getSimulatorEvents,
+  openApp,
+  setConditions,
+  test,
+} from './fixtures';
 
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -21,13 +28,13 @@ test('a dragging anchor sounds the alarm, and again 61 s after Silence', async (
   await expect(page.getByText('Watching', { exact: true })).toBeVisible();
 
   await setConditions(page, { isDragging: true });
-  await page.clock.runFor(15_000);
+  await advanceSeconds(page, 15);
   await expect(page.getByRole('alertdialog', { name: 'Anchor dragging' })).toBeVisible();
   await expect.poll(() => getSoundEvents(page)).toEqual(['Alarm sound: on']);
 
   await pressButton(page, 'Silence');
   await expect(page.getByRole('timer')).toContainText('Sounds again in');
-  await page.clock.runFor(61_000);
+  await advanceSeconds(page, 61);
   await expect
     .poll(() => getSoundEvents(page))
     .toEqual(['Alarm sound: on', 'Alarm sound: off', 'Alarm sound: on']);

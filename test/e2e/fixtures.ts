@@ -64,6 +64,11 @@ export async function openApp(page: Page, { settings = {}, simulator, time }: Op
   await page.goto('/');
 }
 
+/** Lets time pass one fix at a time. Unlike `clock.runFor`, it skips the animation frames between. */
+export async function advanceSeconds(page: Page, secondCount: number) {
+  for (let second = 0; second < secondCount; second++) await page.clock.fastForward(1000);
+}
+
 export function setConditions(page: Page, conditions: Partial<Conditions>) {
   return page.evaluate((changes) => globalThis.simulator.setState(changes), conditions);
 }

@@ -3,7 +3,15 @@ import bundle from '../../assets/content/bundle.json';
 import { ROUTES, type Route } from '../../dev/simulator/routes';
 import type { LonLat } from '../../src/shared/geo/coordinates';
 import { findUnlabelledControls } from './findUnlabelledControls';
-import { expect, getSimulatorEvents, openApp, selectRoute, setConditions, test } from './fixtures';
+import {
+  advanceSeconds,
+  expect,
+  getSimulatorEvents,
+  openApp,
+  selectRoute,
+  setConditions,
+  test,
+} from './fixtures';
 
 const OFF_ZURICH: LonLat = [8.5435, 47.359];
 const OFF_LACHEN: LonLat = [8.8435, 47.1985];
@@ -37,7 +45,7 @@ test('a skipper goes from Zürich to Lachen and anchors overnight', async ({ pag
   await openAsNewUser(page, '2027-07-10T17:00:00+02:00', departure);
 
   await test.step('is slowed down in the lower basin', async () => {
-    await page.clock.runFor(7000);
+    await advanceSeconds(page, 7);
     await expect(page.getByText('Slow down')).toBeVisible();
   });
 
@@ -58,24 +66,24 @@ test('a skipper goes from Zürich to Lachen and anchors overnight', async ({ pag
         [8.79883, 47.20611],
       ],
     });
-    await page.clock.runFor(10_000);
+    await advanceSeconds(page, 10);
     await expect(page.getByRole('button', { name: /10 km\/h/ })).toBeVisible();
     await expect(page.getByText(/Slow down|Leave the exclusion zone/)).toBeHidden();
   });
 
   await test.step('arms the Anchor Guard and is left in peace', async () => {
     await selectRoute(page, createStandstill(OFF_LACHEN));
-    await page.clock.runFor(2000);
+    await advanceSeconds(page, 2);
     await pressButton(page, 'Anchor');
     await pressButton(page, 'Arm');
     await pressButton(page, 'Done');
-    await page.clock.runFor(70_000);
+    await advanceSeconds(page, 70);
     await expect(page.getByText('Watching', { exact: true })).toBeVisible();
   });
 
   await test.step('is woken when the anchor drags', async () => {
     await setConditions(page, { isDragging: true });
-    await page.clock.runFor(18_000);
+    await advanceSeconds(page, 18);
     await expect(page.getByRole('alertdialog', { name: 'Anchor dragging' })).toBeVisible();
   });
 });

@@ -1,4 +1,4 @@
-import { expect, openApp, test } from './fixtures';
+import { advanceSeconds, expect, openApp, test } from './fixtures';
 
 test('a new user is warned when the simulated boat enters the shore zone too fast', async ({
   page,
@@ -12,11 +12,11 @@ test('a new user is warned when the simulated boat enters the shore zone too fas
   await page.getByRole('button', { name: 'I understand' }).click();
   await expect(page.getByText('25.0 km/h')).toBeVisible();
 
-  await page.clock.runFor(35_000);
+  await advanceSeconds(page, 35);
   await expect(page.getByText('Slow down')).toBeVisible();
 
   await page.getByRole('button', { name: 'Simulator' }).click();
   await page.getByRole('radiogroup', { name: 'km/h' }).getByRole('radio', { name: '8' }).click();
-  await page.clock.runFor(7000);
+  await advanceSeconds(page, 7);
   await expect(page.getByText('Slow down')).toBeHidden();
 });
