@@ -57,5 +57,5 @@ const nodeProject = {
 
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

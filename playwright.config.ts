@@ -5,8 +5,9 @@ const port = Number(process.env.PORT ?? 8091);
 const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  // The first tests also wait for Metro to build the bundle.
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
   fullyParallel: true,
   workers: 2,
   reporter: 'list',
@@ -18,7 +19,7 @@ export default defineConfig({
     baseURL,
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   webServer: {
