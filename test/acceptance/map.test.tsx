@@ -95,6 +95,23 @@ describe('follow mode', () => {
     expect(services.map.cameraMoves.at(-1)).toEqual({ center: NEXT_POSITION });
   });
 
+  it('zooms in on the first fix on the water', async () => {
+    const { services, sendFixes } = await renderApp();
+
+    await sendFixes(1);
+
+    expect(services.map.cameraMoves).toEqual([{ center: OPEN_WATER, zoom: 14 }]);
+  });
+
+  it('keeps the overview for a user who is far inland', async () => {
+    const { services, sendFixes } = await renderApp();
+    const inlandPosition = { lat: 47.3, lon: 8.8 };
+
+    await sendFixes(1, inlandPosition);
+
+    expect(services.map.cameraMoves).toEqual([{ center: inlandPosition }]);
+  });
+
   it('ends with a pan', async () => {
     const { services, sendFixes } = await renderApp();
     await sendFixes(1);

@@ -1,1 +1,2 @@
 export * from './store/createZonesStore';
+export { getShoreProximity } from './services/chartLookup';

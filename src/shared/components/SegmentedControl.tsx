@@ -53,7 +53,7 @@ const useStyles = createStyleHook((colors) => ({
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
   },
   selectedSegment: { backgroundColor: colors.primary },

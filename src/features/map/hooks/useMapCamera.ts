@@ -2,6 +2,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { LatLon } from '../../../shared/geo/coordinates';
 import type { MapCamera, MapHandle } from '../../../shared/map/mapTypes';
 import type { MapFocus } from '../../../shared/navigation/routes';
+import { useContentStore } from '../../content';
+import { getShoreProximity } from '../../zones/core';
 import { useFollowMode } from './useFollowMode';
 
 /** Lake Zurich from the city to the Obersee. */
@@ -10,6 +12,9 @@ export const OVERVIEW_CAMERA: MapCamera = { center: { lat: 47.275, lon: 8.7 }, z
 /** Close enough to tell the inner shore zone from the outer one. */
 const DETAIL_ZOOM = 14;
 
+/** Up to this far inland, a phone's screen still shows the shore at DETAIL_ZOOM. */
+const NEAR_WATER_M = 800;
+
 /**
  * Steers the camera. It follows the boat until the user pans or another screen sends a `focus`.
  * A `target` takes the centre for as long as its sheet is open.
@@ -17,8 +22,9 @@ const DETAIL_ZOOM = 14;
 export function useMapCamera(target: LatLon | null, focus: MapFocus | undefined) {
   const mapRef = useRef<MapHandle>(null);
   const zoomRef = useRef(OVERVIEW_CAMERA.zoom);
-  /** Set by the first launch, "Centre" and a `focus`. Any other move keeps the user's zoom. */
-  const isZoomInPendingRef = useRef(true);
+  /** When to zoom in next. A launch waits for the water: inland, a close view would be empty. */
+  const zoomInTriggerRef = useRef<'nextMove' | 'water' | null>('water');
+  const shoreline = useContentStore((state) => state.shoreline);
   const [isFollowing, setFollowing] = useState(true);
 
   const [handledFocus, setHandledFocus] = useState<MapFocus>();
@@ -27,16 +33,23 @@ export function useMapCamera(target: LatLon | null, focus: MapFocus | undefined)
     setFollowing(false);
   }
 
-  const centerOn = useCallback(({ lat, lon }: LatLon) => {
-    const center = { lat, lon };
-    if (!isZoomInPendingRef.current) return mapRef.current?.moveCamera({ center });
-    isZoomInPendingRef.current = false;
-    zoomRef.current = Math.max(zoomRef.current, DETAIL_ZOOM);
-    mapRef.current?.moveCamera({ center, zoom: zoomRef.current });
-  }, []);
+  const centerOn = useCallback(
+    ({ lat, lon }: LatLon) => {
+      const center = { lat, lon };
+      const trigger = zoomInTriggerRef.current;
+      const isZoomInDue =
+        trigger === 'nextMove' ||
+        (trigger === 'water' && getShoreProximity(shoreline, center, NEAR_WATER_M) !== null);
+      if (!isZoomInDue) return mapRef.current?.moveCamera({ center });
+      zoomInTriggerRef.current = null;
+      zoomRef.current = Math.max(zoomRef.current, DETAIL_ZOOM);
+      mapRef.current?.moveCamera({ center, zoom: zoomRef.current });
+    },
+    [shoreline],
+  );
 
   useEffect(() => {
-    if (focus) isZoomInPendingRef.current = true;
+    if (focus) zoomInTriggerRef.current = 'nextMove';
   }, [focus]);
 
   useEffect(() => {
@@ -46,12 +59,12 @@ export function useMapCamera(target: LatLon | null, focus: MapFocus | undefined)
   useFollowMode(isFollowing && !target, centerOn);
 
   const startFollowing = useCallback(() => {
-    isZoomInPendingRef.current = true;
+    zoomInTriggerRef.current = 'nextMove';
     setFollowing(true);
   }, []);
 
   const stopFollowing = useCallback(() => {
-    isZoomInPendingRef.current = false;
+    zoomInTriggerRef.current = null;
     setFollowing(false);
   }, []);
 

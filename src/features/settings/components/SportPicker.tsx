@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
-import { FilterChip } from '../../../shared/components/FilterChip';
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { spacing } from '../../../shared/design/tokens';
 import { useSetting, useUpdateSettings } from '../hooks/useSettings';
 import { SPORT_PROFILES, type SportProfile } from '../services/settingsSchema';
@@ -31,20 +31,15 @@ export function SportPicker() {
   return (
     <View style={styles.row}>
       <AppText variant="bodyStrong">{t('menu.sport.title')}</AppText>
-      <AppText variant="detail" color="textSecondary">
+      <AppText variant="detail" color="textSecondary" style={styles.description}>
         {t('menu.sport.description')}
       </AppText>
-      <View role="radiogroup" aria-label={t('menu.sport.title')} style={styles.chips}>
-        {SPORT_PROFILES.map((profile) => (
-          <FilterChip
-            key={profile}
-            role="radio"
-            label={t(`common.sports.${profile}`)}
-            isSelected={profile === sport}
-            onPress={() => selectSport(profile)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label={t('menu.sport.title')}
+        options={SPORT_PROFILES.map((value) => ({ value, label: t(`common.sports.${value}`) }))}
+        value={sport}
+        onChange={selectSport}
+      />
       {isOfferVisible && (
         <ConfirmDialog
           title={t('menu.sport.offerTitle')}
@@ -60,6 +55,6 @@ export function SportPicker() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  description: { marginBottom: spacing.sm },
 });

@@ -24,7 +24,7 @@ export const common: typeof english = {
   },
   tabs: { map: 'Karte', ports: 'Häfen', ships: 'Schiffe', lake: 'See', more: 'Mehr' },
   lakes: { zurich: 'Zürichsee', linth: 'Linthkanal', walen: 'Walensee' },
-  sports: { none: 'Keiner', windsurf: 'Windsurfen', kite: 'Kitesurfen', wakeboard: 'Wakeboarden' },
+  sports: { none: 'Keiner', windsurf: 'Windsurf', kite: 'Kite', wakeboard: 'Wakeboard' },
   speedUnits: { kmh: 'km/h', kn: 'kn' },
   compass: {
     n: 'nördlich',
