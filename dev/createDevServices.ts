@@ -2,7 +2,7 @@ import { version } from '../package.json';
 import { appStateMonitor } from '../src/native/appStateMonitor';
 import { asyncStorage } from '../src/native/asyncStorage';
 import type { Services } from '../src/shared/services/services';
-import { systemClock } from '../src/shared/services/systemClock';
+import { systemClock, yieldToEventLoop } from '../src/shared/services/systemClock';
 import { createDevAnchorServices } from './anchor/createDevAnchorServices';
 import { createDevGuideServices } from './guide/createDevGuideServices';
 import { createDevOfflineServices } from './offline/createDevOfflineServices';
@@ -37,6 +37,7 @@ export function createDevServices(simulator: Simulator): Services {
     location: createSimulatedLocation(simulator),
     network: { isOnline: () => simulator.getState().isOnline, subscribe: simulator.subscribe },
     storage: asyncStorage,
+    yieldToEventLoop,
     ProviderMap: null,
     ...createDevAnchorServices(simulator),
     ...createDevGuideServices(simulator),

@@ -1,5 +1,5 @@
 import type { Services } from '../shared/services/services';
-import { systemClock } from '../shared/services/systemClock';
+import { systemClock, yieldToEventLoop } from '../shared/services/systemClock';
 import { createNativeAnchorServices } from './anchor/createNativeAnchorServices';
 import { createAppHost } from './appHost';
 import { appStateMonitor } from './appStateMonitor';
@@ -25,6 +25,7 @@ export function createNativeServices(): Services {
     location: locationProvider,
     network: createNetworkMonitor(),
     storage: asyncStorage,
+    yieldToEventLoop,
     ProviderMap: getProviderMap(),
     ...createNativeAnchorServices(),
     ...createNativeGuideServices(),

@@ -1,17 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MapControls } from '../../src/features/map/components/MapControls';
 import { getDestination } from '../../src/shared/geo/measure';
-import { createFakeServices } from '../fakes/fakeServices';
+import { createServicesWithAccess } from '../fakes/fakeServices';
 import { OPEN_WATER } from '../fakes/fixes';
-import { flushEffects, pressButton, pressByRole, pressTab, renderApp } from './renderApp';
+import { flushEffects, pressButton, pressByRole, renderApp } from './renderApp';
 
 const LOCATION_OFF = 'Location off — tap to enable';
-
-function createServicesWithAccess(access) {
-  const services = createFakeServices();
-  services.location.access = access;
-  return services;
-}
 
 async function setForeground(services, isForeground) {
   await act(async () => services.appState.setForeground(isForeground));
@@ -188,74 +182,4 @@ it('centres on a place that the search found', async () => {
   await pressButton(/Hafen Wädenswil/);
 
   expect(services.map.cameraMoves.at(-1).center).toEqual({ lat: 47.22829, lon: 8.6765 });
-});
-
-describe('first launch', () => {
-  const firstLaunch = () => ({
-    services: createServicesWithAccess('undetermined'),
-    settings: { hasAcceptedDisclaimer: false },
-  });
-
-  it('explains location before the system prompt', async () => {
-    const { services } = await renderApp(firstLaunch());
-
-    expect(screen.getByText('Why Seelotse asks for your location')).toBeOnTheScreen();
-    expect(services.location.access).toBe('undetermined');
-  });
-
-  it('shows the disclaimer after the prompt', async () => {
-    await renderApp(firstLaunch());
-
-    await pressButton('Continue');
-
-    expect(screen.getByText(/does not replace official charts/)).toBeOnTheScreen();
-  });
-
-  it('opens the map with the chip after a denied prompt', async () => {
-    const { services } = await renderApp(firstLaunch());
-    services.location.promptResult = 'denied';
-
-    await pressButton('Continue');
-    await pressButton('I understand');
-
-    expect(screen.getByText(LOCATION_OFF)).toBeOnTheScreen();
-  });
-});
-
-describe('settings', () => {
-  async function openSettings() {
-    const app = await renderApp();
-    await pressTab('More');
-    await pressButton(/^Settings/);
-    return app;
-  }
-
-  it('switches the language at once', async () => {
-    await openSettings();
-
-    await pressByRole('radio', 'Deutsch');
-
-    expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
-  });
-
-  it('offers to turn off the speed warning for kitesurfing', async () => {
-    const { stores } = await openSettings();
-
-    await pressByRole('radio', 'Kite');
-    await pressButton('Turn off');
-
-    expect(stores.settings.getState().settings).toMatchObject({
-      sport: 'kite',
-      speedWarning: false,
-    });
-  });
-
-  it('reports a change that could not be stored', async () => {
-    const { services } = await openSettings();
-    services.storage.isWriteFailing = true;
-
-    await pressByRole('radio', 'Night');
-
-    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
-  });
 });

@@ -40,6 +40,5 @@ export function createFakePointServices(_clock: FakeClock) {
   return {
     createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
     gpxExchange: createFakeGpxExchange(),
-    yieldToEventLoop: async () => {},
   };
 }

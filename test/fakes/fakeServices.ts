@@ -1,3 +1,4 @@
+import type { LocationAccess } from '../../src/shared/services/location';
 import { createFakeAnchorServices } from './fakeAnchorServices';
 import { createFakeClock } from './fakeClock';
 import { createFakeGuideServices } from './fakeGuideServices';
@@ -72,6 +73,7 @@ export function createFakeServices(startTime?: string) {
     location: createFakeLocation(),
     network: { isOnline: online.getValue, setOnline: online.setValue, subscribe: online.subscribe },
     storage: createFakeStorage(),
+    yieldToEventLoop: async () => {},
     map,
     ProviderMap: map.ProviderMap,
     ...createFakeAnchorServices(clock),
@@ -82,3 +84,9 @@ export function createFakeServices(startTime?: string) {
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createServicesWithAccess(access: LocationAccess): FakeServices {
+  const services = createFakeServices();
+  services.location.access = access;
+  return services;
+}

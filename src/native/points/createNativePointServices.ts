@@ -6,6 +6,5 @@ export function createNativePointServices(): PointServices {
   return {
     createUuid: randomUUID,
     gpxExchange,
-    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve)),
   };
 }

@@ -23,6 +23,4 @@ export interface GpxExchange {
 export interface PointServices {
   createUuid: () => string;
   gpxExchange: GpxExchange;
-  /** Resolves in a later turn of the event loop, so that touches and fixes are handled between. */
-  yieldToEventLoop: () => Promise<void>;
 }

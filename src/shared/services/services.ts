@@ -27,6 +27,8 @@ export interface Services extends AnchorServices, GuideServices, OfflineServices
   location: LocationProvider;
   network: NetworkMonitor;
   storage: KeyValueStore;
+  /** Resolves in a later turn of the event loop, so that touches and fixes are handled between. */
+  yieldToEventLoop: () => Promise<void>;
   /** The Google map, or null when the build has no API key. */
   ProviderMap: ComponentType<ProviderMapProps> | null;
 }

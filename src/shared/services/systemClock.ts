@@ -7,3 +7,7 @@ export const systemClock: Clock = {
     return () => clearTimeout(timerId);
   },
 };
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
